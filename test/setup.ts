@@ -1,0 +1,13 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Hermes implements only these three Intl constructors.
+const HERMES_INTL_MEMBERS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+for (const memberName of Object.getOwnPropertyNames(Intl)) {
+  if (!HERMES_INTL_MEMBERS.includes(memberName)) {
+    delete Intl[memberName];
+  }
+}
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Intl.DateTimeFormat.prototype.formatRange;
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
