@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'lucide-react-native',
   'gifted-charts-core',
+  'fast-check',
+  'pure-rand',
 ];
 
 function createProject(platform, preset) {
