@@ -18,7 +18,8 @@ export interface SearchIndex {
  */
 interface IndexedDocument {
   id: string;
-  nameLength: number;
+  /** Index in `text` at which the name ends. */
+  nameEndIndex: number;
   text: string;
   stemText: string;
 }
@@ -26,6 +27,8 @@ interface IndexedDocument {
 interface VocabularyEntry {
   word: string;
   stem: string;
+  firstLetter: string;
+  secondLetter: string;
   documents: IndexedDocument[];
 }
 
@@ -47,33 +50,46 @@ const RANK = {
 
 /** A shorter word is one edit away from too many others. */
 const MIN_TYPO_LENGTH = 4;
-const MIN_PREFIX_TYPO_LENGTH = 6;
+
+/** From this length, a misspelled word also matches the start of a word and its singular or plural. */
+const MIN_PARTIAL_TYPO_LENGTH = 6;
 
 function joinTerms(terms: readonly string[]): string {
   return `| ${terms.join(' | ')} |`;
+}
+
+function createVocabularyEntry(word: string): VocabularyEntry {
+  return {
+    word,
+    stem: getStem(word),
+    firstLetter: word.charAt(0),
+    secondLetter: word.charAt(1),
+    documents: [],
+  };
 }
 
 function indexDocuments(documents: readonly SearchDocument[]) {
   const entriesByWord = new Map<string, VocabularyEntry>();
 
   const indexedDocuments = documents.map(({ id, name, aliases }) => {
-    const document: IndexedDocument = { id, nameLength: 0, text: '|', stemText: '|' };
+    const document: IndexedDocument = { id, nameEndIndex: 0, text: '|', stemText: '|' };
     for (const term of [name, ...aliases]) {
       for (const word of splitIntoWords(term)) {
-        const entry = entriesByWord.get(word) ?? { word, stem: getStem(word), documents: [] };
+        const entry = entriesByWord.get(word) ?? createVocabularyEntry(word);
         entriesByWord.set(word, entry);
         entry.documents.push(document);
         document.text += ` ${word}`;
         document.stemText += ` ${entry.stem}`;
       }
-      document.nameLength ||= document.text.length;
+      document.nameEndIndex ||= document.text.length;
       document.text += ' |';
       document.stemText += ' |';
     }
     return document;
   });
 
-  indexedDocuments.sort((first, second) => first.nameLength - second.nameLength);
+  // Within a rank, the shorter name is the closer match: Tomato before Tomatillo.
+  indexedDocuments.sort((first, second) => first.nameEndIndex - second.nameEndIndex);
   return { indexedDocuments, vocabulary: [...entriesByWord.values()] };
 }
 
@@ -90,7 +106,7 @@ function findMatches(documents: readonly IndexedDocument[], words: readonly stri
   const stemPattern = joinTerms([words.map(getStem).join(' ')]);
   const prefixPattern = ` ${words.join(' ')}`;
 
-  function getRank({ text, stemText, nameLength }: IndexedDocument): number {
+  function getRank({ text, stemText, nameEndIndex }: IndexedDocument): number {
     const exactIndex = text.indexOf(exactPattern);
     if (exactIndex >= 0) {
       return exactIndex === 0 ? RANK.exactName : RANK.exactAlias;
@@ -106,7 +122,7 @@ function findMatches(documents: readonly IndexedDocument[], words: readonly stri
     if (prefixIndex === 1) {
       return RANK.nameStart;
     }
-    return prefixIndex < nameLength ? RANK.nameWordStart : RANK.aliasWordStart;
+    return prefixIndex < nameEndIndex ? RANK.nameWordStart : RANK.aliasWordStart;
   }
 
   return words
@@ -115,14 +131,24 @@ function findMatches(documents: readonly IndexedDocument[], words: readonly stri
 }
 
 function findCorrections(vocabulary: readonly VocabularyEntry[], input: string): VocabularyEntry[] {
+  const [firstLetter, secondLetter] = input;
+  // One edit leaves one of the first two letters among the first two, which rules out most words cheaply.
+  const candidates = vocabulary.filter(
+    (entry) =>
+      entry.firstLetter === firstLetter ||
+      entry.firstLetter === secondLetter ||
+      entry.secondLetter === firstLetter ||
+      entry.secondLetter === secondLetter,
+  );
+  if (input.length < MIN_PARTIAL_TYPO_LENGTH) {
+    return candidates.filter(({ word }) => isWithinOneEdit(input, word));
+  }
   const inputStem = getStem(input);
-  const allowPrefix = input.length >= MIN_PREFIX_TYPO_LENGTH;
-  const [first, second] = input;
-  return vocabulary.filter(
+  return candidates.filter(
     ({ word, stem }) =>
-      // One edit leaves one of the first two letters among the first two; this skips most words cheaply.
-      (word[0] === first || word[1] === second || word[0] === second || word[1] === first) &&
-      (isWithinOneEdit(input, word, allowPrefix) || isWithinOneEdit(inputStem, stem, false)),
+      isWithinOneEdit(input, word) ||
+      isWithinOneEdit(inputStem, stem) ||
+      (word.length > input.length && isWithinOneEdit(input, word.slice(0, input.length))),
   );
 }
 
@@ -134,6 +160,10 @@ function sortIdsByRank(matches: readonly Match[]): string[] {
   return [...new Set(idsByRank.flat())];
 }
 
+/**
+ * Builds an index that ignores case, accents and punctuation, and matches word starts and plurals.
+ * One typo is tolerated, but only when the query as typed matches no document.
+ */
 export function createSearchIndex(documents: readonly SearchDocument[]): SearchIndex {
   const { indexedDocuments, vocabulary } = indexDocuments(documents);
 

@@ -30,21 +30,24 @@ export function getStem(word: string): string {
 }
 
 /**
- * Returns whether at most one insertion, deletion, substitution or adjacent transposition turns
- * `input` into `word`, or into a prefix of `word` if `allowPrefix` is set.
+ * Returns whether at most one substitution, deletion, insertion or adjacent transposition turns
+ * `input` into `word`.
  */
-export function isWithinOneEdit(input: string, word: string, allowPrefix: boolean): boolean {
+export function isWithinOneEdit(input: string, word: string): boolean {
+  const lengthDifference = input.length - word.length;
+  if (lengthDifference > 1 || lengthDifference < -1) {
+    return false;
+  }
   let index = 0;
   while (index < input.length && input[index] === word[index]) {
     index += 1;
   }
-  const editedSuffixes = [
-    [input.slice(index + 1), word.slice(index + 1)], // substitution
-    [input.slice(index + 1), word.slice(index)], // deletion
-    [input.slice(index), word.slice(index + 1)], // insertion
-    [input.charAt(index + 1) + input.charAt(index) + input.slice(index + 2), word.slice(index)], // transposition
-  ] as const;
-  return editedSuffixes.some(([inputSuffix, wordSuffix]) =>
-    allowPrefix ? wordSuffix.startsWith(inputSuffix) : wordSuffix === inputSuffix,
-  );
+  if (lengthDifference > 0) {
+    return input.endsWith(word.slice(index));
+  }
+  if (lengthDifference < 0) {
+    return word.endsWith(input.slice(index));
+  }
+  const isTransposition = input[index] === word[index + 1] && input[index + 1] === word[index];
+  return input.endsWith(word.slice(index + (isTransposition ? 2 : 1)));
 }
