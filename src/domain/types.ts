@@ -81,6 +81,17 @@ export interface Food {
   createdAt: string;
 }
 
+/** The fields of a food that the user can change. */
+export type FoodChanges = Partial<Pick<Food, 'categoryId' | 'nameKey' | 'name' | 'servingNote' | 'archived'>>;
+
+/** The stored part of the food list; the bundled catalog supplies the rest. */
+export interface UserFoods {
+  customFoods: readonly Food[];
+  builtInOverrides: Readonly<Record<string, FoodChanges>>;
+}
+
+export type FoodsById = ReadonlyMap<string, Food>;
+
 export interface Entry {
   id: string;
   categoryId: string;
@@ -93,6 +104,17 @@ export interface Entry {
 
 /** Entries in insertion order, keyed by date. A date without entries has no key. */
 export type EntriesByDate = Readonly<Record<LocalDate, readonly Entry[]>>;
+
+/** The loaded months. */
+export type EntriesByMonth = Readonly<Record<YearMonth, EntriesByDate>>;
+
+/** The input of every progress and variety calculation. */
+export interface Diary {
+  /** Ordered by `sortOrder`. */
+  categories: readonly Category[];
+  entriesByMonth: EntriesByMonth;
+  currentDate: LocalDate;
+}
 
 export interface Reminder {
   id: string;

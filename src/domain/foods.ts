@@ -1,0 +1,66 @@
+import type { Entry, Food, FoodChanges, FoodsById, UserFoods } from './types';
+
+/** The catalog has no creation time, so built-in foods carry the epoch. */
+const BUILT_IN_CREATED_AT = new Date(0).toISOString();
+
+export function mergeFoods(
+  catalog: readonly Pick<Food, 'id' | 'categoryId'>[],
+  { customFoods, builtInOverrides }: UserFoods,
+): FoodsById {
+  const builtInFoods = catalog.map(({ id, categoryId }): Food => ({
+    id,
+    categoryId,
+    nameKey: id,
+    name: '',
+    servingNote: null,
+    builtIn: true,
+    archived: false,
+    createdAt: BUILT_IN_CREATED_AT,
+    ...builtInOverrides[id],
+  }));
+  return new Map([...builtInFoods, ...customFoods].map((food) => [food.id, food]));
+}
+
+/** Returns the foods of `categoryId` that can be logged. */
+export function listAvailableFoods(foodsById: FoodsById, categoryId: string): Food[] {
+  return [...foodsById.values()].filter((food) => food.categoryId === categoryId && !food.archived);
+}
+
+export function applyFoodChanges(userFoods: UserFoods, food: Food, changes: FoodChanges): UserFoods {
+  const { customFoods, builtInOverrides } = userFoods;
+  if (food.builtIn) {
+    const override = { ...builtInOverrides[food.id], ...changes };
+    return { customFoods, builtInOverrides: { ...builtInOverrides, [food.id]: override } };
+  }
+  return {
+    customFoods: customFoods.map((other) => (other.id === food.id ? { ...other, ...changes } : other)),
+    builtInOverrides,
+  };
+}
+
+/**
+ * Removes the foods of a deleted category. A built-in returns to its catalog category. A custom
+ * food that `remainingEntries` still names is archived in that entry's category, to keep its name.
+ */
+export function removeFoodsOfCategory(
+  { customFoods, builtInOverrides }: UserFoods,
+  deletedCategoryId: string,
+  remainingEntries: readonly Entry[],
+): UserFoods {
+  const categoryIdsByFoodId = new Map(remainingEntries.map((entry) => [entry.foodId, entry.categoryId]));
+  return {
+    customFoods: customFoods.flatMap((food) => {
+      if (food.categoryId !== deletedCategoryId) {
+        return [food];
+      }
+      const categoryId = categoryIdsByFoodId.get(food.id);
+      return categoryId ? [{ ...food, categoryId, archived: true }] : [];
+    }),
+    builtInOverrides: Object.fromEntries(
+      Object.entries(builtInOverrides).map(([foodId, override]) => {
+        const { categoryId, ...otherChanges } = override;
+        return [foodId, categoryId === deletedCategoryId ? otherChanges : override];
+      }),
+    ),
+  };
+}
