@@ -1,0 +1,5 @@
+import type { Reminder } from '../domain/types';
+
+export interface RemindersSlice {
+  reminders: readonly Reminder[];
+}
