@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { motion } from '../tokens/primitives';
+import type { Action } from './action';
+import { Button } from './Button';
+import { ChipGroup } from './ChipGroup';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface SnackbarProps extends ViewProps {
+  /** A string, or strings and nested `Text` elements. */
+  message: ReactNode;
+  /** What a screen reader speaks when it changes. Defaults to `message` if that is a string. */
+  announcement?: string;
+  action?: Action;
+  /** Chips with `variant="snackbar"`, shown in a line that scrolls sideways. */
+  children?: ReactNode;
+}
+
+const ENTERING = FadeInDown.duration(motion.durations.medium);
+const EXITING = FadeOutDown.duration(motion.durations.short);
+
+/** Animates when it mounts and unmounts. The caller positions it with `style` and owns its timer. */
+export function Snackbar({ message, announcement, action, children, style, ...viewProps }: SnackbarProps) {
+  const styles = useStyles();
+  useAnnouncement(announcement ?? (typeof message === 'string' ? message : undefined));
+
+  return (
+    <Animated.View entering={ENTERING} exiting={EXITING} style={[styles.snackbar, style]} {...viewProps}>
+      <View style={styles.messageRow}>
+        <Text color="onSnackbar" scaleRole="control" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button variant="text" labelColor="snackbarAction" style={styles.action} {...action} />}
+      </View>
+      {!!children && (
+        <ChipGroup layout="scroll" style={styles.chips}>
+          {children}
+        </ChipGroup>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  snackbar: {
+    paddingVertical: spacing[0.5],
+    paddingHorizontal: sizes.pageMargin,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.snackbar,
+    boxShadow: shadows.floating,
+  },
+  messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[1], minHeight: sizes.touchTarget },
+  message: { flex: 1, paddingVertical: spacing[2] },
+  action: { marginEnd: -spacing[2] },
+  chips: { marginBottom: spacing[2] },
+}));
