@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
@@ -33,13 +34,31 @@ export function AddButton({
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  // Activation cancels the touch of the Pressable, so a long press does not also call onPress.
+  const isLongPressRef = useRef(false);
+
+  function handlePressIn() {
+    isLongPressRef.current = false;
+    scale.set(withTiming(PRESSED_SCALE, { duration: motion.durations.short }));
+  }
+
+  function handleLongPress() {
+    isLongPressRef.current = true;
+    onLongPress?.();
+  }
+
+  function handlePress() {
+    // The release that ends a long press is not a press.
+    if (!isLongPressRef.current) {
+      onPress();
+    }
+  }
+
   const longPressGesture = useLongPressGesture({
     enabled: onLongPress !== undefined,
     minDuration: LONG_PRESS_DURATION_MS,
     runOnJS: true,
     testID: label,
-    onActivate: () => onLongPress?.(),
+    onActivate: handleLongPress,
   });
 
   return (
@@ -49,8 +68,8 @@ export function AddButton({
         aria-label={label}
         accessibilityActions={onLongPress && [{ name: 'longpress', label: longPressLabel }]}
         onAccessibilityAction={() => onLongPress?.()}
-        onPress={() => onPress()}
-        onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: motion.durations.short }))}
+        onPress={handlePress}
+        onPressIn={handlePressIn}
         onPressOut={() => scale.set(withSpring(1, motion.springs.press))}
       >
         <Animated.View

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../tokens/primitives';
@@ -18,9 +18,12 @@ interface PageHeaderProps {
 
 /** Includes the page margin. */
 export function PageHeader({ title, subtitle, leadingAction, trailing }: PageHeaderProps) {
+  // Both sides take the width of the wider one, which centers the title.
+  const [sideWidth, setSideWidth] = useState<number>(sizes.touchTarget);
+
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={{ width: sideWidth }}>
         {leadingAction && <IconButton {...leadingAction} icon={leadingAction.icon ?? 'chevron-left'} />}
       </View>
       <View style={styles.titles}>
@@ -35,7 +38,9 @@ export function PageHeader({ title, subtitle, leadingAction, trailing }: PageHea
           subtitle
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={styles.trailing} onLayout={(event) => setSideWidth(event.nativeEvent.layout.width)}>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -44,14 +49,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[2],
+    gap: spacing[1],
     minHeight: sizes.touchTarget + spacing[3],
     paddingTop: spacing[1],
     paddingBottom: spacing[2],
     paddingHorizontal: sizes.pageMargin,
   },
-  // Both sides grow equally from one minimum width, which centers the title.
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: 68 },
-  trailing: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1, alignItems: 'center' },
+  trailing: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: sizes.touchTarget },
+  titles: { flex: 1, alignItems: 'center' },
 });

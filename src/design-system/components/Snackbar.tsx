@@ -57,5 +57,5 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[1], minHeight: sizes.touchTarget },
   message: { flex: 1, paddingVertical: spacing[2] },
   action: { marginEnd: -spacing[2] },
-  chips: { marginBottom: spacing[2] },
+  chips: { marginBottom: spacing[2], borderRadius: radii.large },
 }));

@@ -18,7 +18,7 @@ export function StepperCard({ valueText, unit, caption, ...stepperProps }: Stepp
     <Card style={styles.card}>
       <View accessible style={styles.texts}>
         <View style={styles.amount}>
-          <Text variant="display" scaleRole="control" tabular>
+          <Text variant="display" scaleRole="control">
             {valueText}
           </Text>
           <Text color="textSecondary" scaleRole="control">

@@ -19,9 +19,9 @@ function SwitchIndicator({ value }: Pick<SwitchState, 'value'>) {
     <View aria-hidden style={styles.indicator}>
       <NativeSwitch
         value={value}
-        trackColor={{ false: colors.surfaceVariant, true: colors.primary }}
-        thumbColor={value ? colors.onPrimary : colors.outline}
-        ios_backgroundColor={colors.surfaceVariant}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+        thumbColor={colors.switchThumb}
+        ios_backgroundColor={colors.outline}
       />
     </View>
   );

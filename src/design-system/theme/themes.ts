@@ -14,7 +14,7 @@ export interface SwatchColors {
   strong: string;
 }
 
-const TRACK_OPACITY = 0.17;
+const TRACK_OPACITY = 0.19;
 const STRONG_TONE_OPACITY = 0.6;
 
 function createSwatchColors(solid: string, colors: Colors): SwatchColors {
