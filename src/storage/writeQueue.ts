@@ -5,6 +5,7 @@ interface WriteQueueOptions {
   storage: KeyValueStorage;
   /** Returns the current text of `key`, or null to remove the key. */
   serializeKey: (key: string) => string | null;
+  /** Called when a flush fails or leaves no dirty key; not when it is suspended. */
   onFlushEnd: (hasFailed: boolean) => void;
 }
 
@@ -13,8 +14,10 @@ export interface WriteQueue {
   enqueueKeys(keys: readonly string[]): void;
   /** Writes the dirty keys in order. Resolves to false at the first failure, whose key stays dirty. */
   flushKeys(): Promise<boolean>;
-  /** Runs `task` with no write in flight. The dirty keys are dropped if it resolves and kept if it rejects. */
-  discardKeysAfter(task: () => Promise<void>): Promise<void>;
+  /** Runs `task` with no write in flight, then writes the keys that are still dirty. */
+  suspendWritesDuring(task: () => Promise<void>): Promise<void>;
+  /** Drops the dirty keys without writing them. */
+  discardKeys(): void;
 }
 
 export function createWriteQueue({ storage, serializeKey, onFlushEnd }: WriteQueueOptions): WriteQueue {
@@ -46,8 +49,11 @@ export function createWriteQueue({ storage, serializeKey, onFlushEnd }: WriteQue
       hasFailed = !(await writeKey(key));
     }
     activeFlush = null;
-    onFlushEnd(hasFailed);
-    return dirtyKeys.size === 0;
+    const isSaved = dirtyKeys.size === 0;
+    if (isSaved || hasFailed) {
+      onFlushEnd(hasFailed);
+    }
+    return isSaved;
   }
 
   function flushKeys(): Promise<boolean> {
@@ -63,15 +69,17 @@ export function createWriteQueue({ storage, serializeKey, onFlushEnd }: WriteQue
       void flushKeys();
     },
 
-    async discardKeysAfter(task) {
+    async suspendWritesDuring(task) {
       isSuspended = true;
       try {
         await activeFlush;
         await task();
-        dirtyKeys.clear();
       } finally {
         isSuspended = false;
+        void flushKeys();
       }
     },
+
+    discardKeys: () => dirtyKeys.clear(),
   };
 }

@@ -151,3 +151,14 @@ it('loads on retry after a failed read', async () => {
 
   expect(getState().launchStatus).toBe('ready');
 });
+
+it('does not treat a key as missing when storage stops listing it after a failed read', async () => {
+  const storage = createFakeStorage(items);
+  storage.failCalls({ key: 'gajo/categories' }, 1);
+  const { actions, getState } = await launchStore({ storage });
+  storage.items.delete('gajo/categories');
+
+  await actions.loadDiary();
+
+  expect(getState().launchStatus).toBe('unreadable');
+});

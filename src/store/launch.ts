@@ -18,9 +18,11 @@ import { readMonths } from './monthLoading';
 import type { SliceContext } from './types';
 
 /** Reads the four collections and the recent months. Rejects, with the state unchanged, when a collection fails. */
-export async function readLaunchDocuments(context: SliceContext): Promise<void> {
-  const { storage, clock, getState, setState, writeQueue } = context;
-  const storedKeys = await storage.getAllKeys();
+export async function readLaunchDocuments(
+  context: SliceContext,
+  storedKeys: readonly string[],
+): Promise<void> {
+  const { clock, getState, setState, writeQueue } = context;
   const recoveredKeys: string[] = [];
 
   async function readCollection<Data>(

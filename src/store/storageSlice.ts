@@ -1,8 +1,7 @@
 import { listMonths } from '../domain/dates';
 import type { DateRange, YearMonth } from '../domain/types';
 import { getReadFailure, type ReadFailure } from '../storage/documents';
-import { sortKeysForErasing } from '../storage/keys';
-import { createEmptyState } from './initialState';
+import { eraseAllData } from './erasure';
 import { readLaunchDocuments } from './launch';
 import { readMonths } from './monthLoading';
 import type { ActionsOf, DiaryState, SliceContext } from './types';
@@ -24,7 +23,10 @@ export interface StorageSlice {
   /** Resolves to true when no write is pending any more. */
   flushWrites(): Promise<boolean>;
   dismissRecoveryNotice(): void;
-  /** Removes every key and resets the state. When it rejects, the state is unchanged. */
+  /**
+   * Removes every key and resets the state. When it rejects, everything in memory is kept and saved
+   * again, but months that had not loaded may be gone.
+   */
   eraseAllData(): Promise<void>;
 }
 
@@ -38,6 +40,9 @@ export function getRangeLoadStatus(
 
 export function createStorageSlice(context: SliceContext): ActionsOf<StorageSlice> {
   const { storage, getState, setState, writeQueue, runStorageTask } = context;
+  // iOS stops listing a key whose read has failed, so a retry reuses the first list.
+  let launchKeys: readonly string[] | undefined;
+
   return {
     loadDiary: () =>
       runStorageTask(async () => {
@@ -45,7 +50,8 @@ export function createStorageSlice(context: SliceContext): ActionsOf<StorageSlic
           return;
         }
         try {
-          await readLaunchDocuments(context);
+          launchKeys ??= await storage.getAllKeys();
+          await readLaunchDocuments(context, launchKeys);
           setState({ launchStatus: 'ready' });
         } catch (error) {
           setState({ launchStatus: getReadFailure(error) });
@@ -58,13 +64,6 @@ export function createStorageSlice(context: SliceContext): ActionsOf<StorageSlic
 
     dismissRecoveryNotice: () => setState({ recoveredKeys: [] }),
 
-    eraseAllData: () =>
-      runStorageTask(() =>
-        writeQueue.discardKeysAfter(async () => {
-          // clear() would also drop the iOS flag that excludes the directory from backups.
-          await storage.multiRemove(sortKeysForErasing(await storage.getAllKeys()));
-          setState(createEmptyState());
-        }),
-      ),
+    eraseAllData: () => runStorageTask(() => eraseAllData(context)),
   };
 }
