@@ -2,6 +2,7 @@ import { findCategory } from '../domain/categories';
 import { listAllEntries, spliceEntries } from '../domain/entries';
 import { removeFoodsOfCategory } from '../domain/foods';
 import { loadAllMonths } from './monthLoading';
+import type { DiaryChanges } from './persistence';
 import type { DiaryState, SliceContext } from './types';
 
 export interface CategoryContents {
@@ -31,32 +32,37 @@ export async function countCategoryContents(
   };
 }
 
-/** Saves the months, then the foods, then the categories, so no stored record refers to a deleted one. */
+function hasFoodsInCategory({ foodsById }: DiaryState, categoryId: string): boolean {
+  return [...foodsById.values()].some((food) => food.categoryId === categoryId);
+}
+
+/** Returns the next changes that the deletion needs: the entries, then the foods, then the category. */
+function getNextChanges(state: DiaryState, categoryId: string): DiaryChanges {
+  const { deletedEntries, remainingFoods } = planDeletion(state, categoryId);
+  if (deletedEntries.length > 0) {
+    return { entriesByMonth: spliceEntries(state.entriesByMonth, deletedEntries, []) };
+  }
+  if (hasFoodsInCategory(state, categoryId)) {
+    return { userFoods: remainingFoods };
+  }
+  return { categories: state.categories.filter((category) => category.id !== categoryId) };
+}
+
+/**
+ * Saves each step before the next, so no stored record refers to a deleted one. Each step is derived
+ * from the current state, because the user can add to the category while a write is in flight.
+ */
 export async function deleteCategory(context: SliceContext, categoryId: string): Promise<void> {
   const { getState, commitChanges, writeQueue } = context;
   if (findCategory(getState().categories, categoryId)?.builtIn !== false) {
     throw new RangeError(`categoryId ${categoryId} is not a custom category`);
   }
 
-  async function waitForWrites(): Promise<void> {
+  await loadAllMonths(context);
+  while (findCategory(getState().categories, categoryId)) {
     if (!(await writeQueue.flushKeys())) {
       throw new Error(`a write failed while deleting category ${categoryId}`);
     }
+    commitChanges({ ...getNextChanges(getState(), categoryId), undoStack: [] });
   }
-
-  await loadAllMonths(context);
-  await waitForWrites();
-
-  const { deletedEntries } = planDeletion(getState(), categoryId);
-  commitChanges({
-    entriesByMonth: spliceEntries(getState().entriesByMonth, deletedEntries, []),
-    undoStack: [],
-  });
-  await waitForWrites();
-
-  commitChanges({ userFoods: planDeletion(getState(), categoryId).remainingFoods });
-  await waitForWrites();
-
-  const categories = getState().categories.filter((category) => category.id !== categoryId);
-  commitChanges({ categories, undoStack: [] });
 }

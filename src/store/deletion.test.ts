@@ -72,6 +72,21 @@ describe('deleting a custom category', () => {
     expect(getState().foodsById.get('almonds').categoryId).toBe('nuts-seeds');
   });
 
+  it('removes an entry that is logged while the deletion is being saved', async () => {
+    const { actions, storage } = await launchWithSeeds();
+    storage.interceptCalls(({ method, key }) => {
+      if (method === 'setItem' && key === 'gajo/foods') {
+        storage.clearFaults();
+        actions.addEntry({ categoryId: 'seeds' });
+      }
+    });
+
+    await actions.deleteCategory('seeds');
+    await actions.flushWrites();
+
+    expect(readStoredEntries(storage)).toEqual([otherEntry]);
+  });
+
   it('clears the undo stack', async () => {
     const { actions, getState } = await launchWithSeeds();
     actions.deleteEntry(entries[2]);
