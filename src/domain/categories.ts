@@ -1,3 +1,4 @@
+import { applyChanges } from './changes';
 import { isValidTarget, updateTargetHistory } from './targets';
 import {
   BUILT_IN_CATEGORY_IDS,
@@ -93,7 +94,7 @@ export function applyCategoryChanges(
   changes: CategoryChanges,
   currentDate: LocalDate,
 ): Category {
-  const changedCategory = { ...category, ...changes };
+  const changedCategory = applyChanges(category, changes);
   assertValidCategory(changedCategory);
   return updateTargetHistory(changedCategory, currentDate);
 }
@@ -109,13 +110,16 @@ export function applyBuiltInTargets(
   );
 }
 
-/** Moves `id` to the index of `destinationId` and renumbers `sortOrder`. */
+/** Moves `id` to the index of `destinationId` and renumbers `sortOrder`. A missing id moves nothing. */
 export function reorderCategories(
   categories: readonly Category[],
   id: string,
   destinationId: string,
 ): Category[] {
   const destinationIndex = categories.findIndex((category) => category.id === destinationId);
+  if (destinationIndex === -1) {
+    return [...categories];
+  }
   const reordered = categories.filter((category) => category.id !== id);
   reordered.splice(destinationIndex, 0, ...categories.filter((category) => category.id === id));
   return reordered.map((category, sortOrder) => ({ ...category, sortOrder }));

@@ -67,6 +67,12 @@ export function listMonths(range: DateRange): YearMonth[] {
   return eachMonthOfInterval(toInterval(range)).map((date) => getYearMonth(toLocalDate(date)));
 }
 
+export function assertLocalDate(date: string): void {
+  if (!isLocalDate(date)) {
+    throw new RangeError(`date ${date} is not a YYYY-MM-DD calendar date`);
+  }
+}
+
 export function assertDateNotInFuture(date: LocalDate, currentDate: LocalDate): void {
   if (date > currentDate) {
     throw new RangeError(`date ${date} is after currentDate ${currentDate}`);

@@ -1,4 +1,4 @@
-import { assertDateNotInFuture, getYearMonth, isLocalDate, listDates } from './dates';
+import { assertDateNotInFuture, assertLocalDate, getYearMonth, listDates } from './dates';
 import { isMultipleInRange } from './numbers';
 import type { DateRange, Diary, EntriesByDate, EntriesByMonth, Entry, FoodsById, LocalDate } from './types';
 
@@ -17,9 +17,7 @@ export function isValidServings(servings: number): boolean {
 }
 
 export function assertValidEntry(entry: Entry, diary: Diary, foodsById: FoodsById): void {
-  if (!isLocalDate(entry.date)) {
-    throw new RangeError(`date ${entry.date} is not a YYYY-MM-DD calendar date`);
-  }
+  assertLocalDate(entry.date);
   assertDateNotInFuture(entry.date, diary.currentDate);
   if (!isValidServings(entry.servings)) {
     throw new RangeError(`servings ${entry.servings} is not a multiple of 0.5 from 0.5 to 5`);

@@ -1,3 +1,4 @@
+import { applyChanges } from './changes';
 import type { Entry, Food, FoodChanges, FoodsById, UserFoods } from './types';
 
 /** The catalog has no creation time, so built-in foods carry the epoch. */
@@ -29,11 +30,11 @@ export function listAvailableFoods(foodsById: FoodsById, categoryId: string): Fo
 export function applyFoodChanges(userFoods: UserFoods, food: Food, changes: FoodChanges): UserFoods {
   const { customFoods, builtInOverrides } = userFoods;
   if (food.builtIn) {
-    const override = { ...builtInOverrides[food.id], ...changes };
+    const override = applyChanges(builtInOverrides[food.id] ?? {}, changes);
     return { customFoods, builtInOverrides: { ...builtInOverrides, [food.id]: override } };
   }
   return {
-    customFoods: customFoods.map((other) => (other.id === food.id ? { ...other, ...changes } : other)),
+    customFoods: customFoods.map((other) => (other.id === food.id ? applyChanges(other, changes) : other)),
     builtInOverrides,
   };
 }

@@ -3,6 +3,7 @@ import {
   appendCategory,
   applyBuiltInTargets,
   applyCategoryChanges,
+  findCategory,
   reorderCategories,
   type CategoryChanges,
   type CategoryFields,
@@ -18,14 +19,17 @@ export interface CategoriesSlice {
   categories: readonly Category[];
   /** Returns the id of the new category. */
   createCategory(fields: CategoryFields): string;
-  /** Edits, hides, archives, restores or resets a category, with Undo. */
+  /** Edits, hides, archives, restores or resets a category, with Undo. Ignores a missing category. */
   updateCategory(categoryId: string, changes: CategoryChanges): void;
   applyPreset(preset: Preset): void;
   /** Moves `categoryId` to the index of `destinationId`. */
   moveCategory(categoryId: string, destinationId: string): void;
   /** Counts across every stored month. Rejects when a month cannot be read. */
   countCategoryContents(categoryId: string): Promise<CategoryContents>;
-  /** Deletes a custom category with its entries and foods. Rejects, keeping the category, when storage fails. */
+  /**
+   * Deletes a custom category with its entries and foods. When a read fails it rejects and deletes
+   * nothing; when a write fails it rejects and keeps the category, which may already be empty.
+   */
   deleteCategory(categoryId: string): Promise<void>;
 }
 
@@ -54,6 +58,9 @@ export function createCategoriesSlice(context: SliceContext): ActionsOf<Categori
     },
 
     updateCategory(categoryId, changes) {
+      if (!findCategory(getState().categories, categoryId)) {
+        return;
+      }
       const currentDate = getState().refreshCurrentDate();
       const categories = getState().categories.map((category) =>
         category.id === categoryId ? applyCategoryChanges(category, changes, currentDate) : category,

@@ -1,4 +1,4 @@
-import { assertDateNotInFuture } from '../domain/dates';
+import { assertDateNotInFuture, assertLocalDate } from '../domain/dates';
 import type { LocalDate } from '../domain/types';
 import type { ActionsOf, SliceContext } from './types';
 
@@ -46,6 +46,7 @@ export function createDateSlice({ clock, getState, setState }: SliceContext): Ac
 
     selectDate(date) {
       const { currentDate } = getState();
+      assertLocalDate(date);
       assertDateNotInFuture(date, currentDate);
       setState({ dateSelection: date === currentDate ? null : { date, selectedOnDate: currentDate } });
     },

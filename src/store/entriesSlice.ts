@@ -1,3 +1,4 @@
+import { applyChanges } from '../domain/changes';
 import {
   assertValidEntry,
   findIndexedEntry,
@@ -22,7 +23,7 @@ export interface EntriesSlice {
   entriesByMonth: EntriesByMonth;
   /** `date` defaults to the day that Today shows at the moment of the call. */
   addEntry(newEntry: NewEntry, date?: LocalDate): void;
-  /** Adds new entries with the fields of `sourceEntries`, as one undoable action. */
+  /** Adds new entries with the fields of `sourceEntries`, as one undoable action. A missing food is left out. */
   copyEntriesToDate(sourceEntries: readonly NewEntry[], date: LocalDate): void;
   updateEntry(reference: EntryReference, changes: Partial<EntryFields>): void;
   /** Sets the food. When the last action added the entry, it amends that action, so Undo removes the entry. */
@@ -39,8 +40,12 @@ export function createEntriesSlice(context: SliceContext): ActionsOf<EntriesSlic
     undoStack: readonly UndoRecord[],
   ): void {
     const state = getState();
-    insertedEntries.forEach(({ entry }) => assertValidEntry(entry, state, state.foodsById));
     const entries = removedEntries.map(({ entry }) => entry);
+    for (const { entry } of insertedEntries) {
+      // An entry stays editable after its food was lost with a damaged document.
+      const isFoodUnchanged = entries.some(({ id, foodId }) => id === entry.id && foodId === entry.foodId);
+      assertValidEntry(isFoodUnchanged ? { ...entry, foodId: null } : entry, state, state.foodsById);
+    }
     commitChanges({
       entriesByMonth: spliceEntries(state.entriesByMonth, entries, insertedEntries),
       undoStack,
@@ -77,14 +82,26 @@ export function createEntriesSlice(context: SliceContext): ActionsOf<EntriesSlic
   function updateEntry(reference: EntryReference, changes: Partial<EntryFields>): void {
     const existing = findIndexedEntry(getState().entriesByMonth, reference);
     if (existing) {
-      commitAction('entryUpdated', [existing], [{ ...existing, entry: { ...existing.entry, ...changes } }]);
+      commitAction(
+        'entryUpdated',
+        [existing],
+        [{ ...existing, entry: applyChanges(existing.entry, changes) }],
+      );
     }
   }
 
   return {
     addEntry: (newEntry, date) => appendEntries('entryAdded', [newEntry], date),
 
-    copyEntriesToDate: (sourceEntries, date) => appendEntries('entriesAdded', sourceEntries, date),
+    copyEntriesToDate(sourceEntries, date) {
+      const { foodsById } = getState();
+      const newEntries = sourceEntries.map((entry) =>
+        entry.foodId && !foodsById.has(entry.foodId) ? { ...entry, foodId: null } : entry,
+      );
+      if (newEntries.length > 0) {
+        appendEntries('entriesAdded', newEntries, date);
+      }
+    },
 
     updateEntry,
 

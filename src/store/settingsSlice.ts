@@ -1,6 +1,7 @@
 import { defaultTargets } from '../content/presets';
 import { tips } from '../content/tips';
 import { appendMissingBuiltIns } from '../domain/categories';
+import { applyChanges } from '../domain/changes';
 import type { Settings } from '../domain/types';
 import type { ActionsOf, SliceContext } from './types';
 
@@ -18,7 +19,7 @@ export function createSettingsSlice({
   commitChanges,
 }: SliceContext): ActionsOf<SettingsSlice> {
   function updateSettings(changes: Partial<Settings>): void {
-    commitChanges({ settings: { ...getState().settings, ...changes } });
+    commitChanges({ settings: applyChanges(getState().settings, changes) });
   }
 
   return {
