@@ -203,3 +203,13 @@ it('breaks a tie for furthest below expected by sortOrder', () => {
 
   expect(getWeekProgress(diary, CURRENT_DATE).furthestBelowExpected.category.id).toBe('fruits');
 });
+
+it('finds a missed weekly target of 0.5 furthest below expected in a completed week', () => {
+  const categories = createBuiltInCategories({ vegetables: { period: 'weekly', target: 0.5 } });
+  const diary = createDiary({
+    categories,
+    entries: [createEntry({ categoryId: 'fruits', date: '2027-01-04' })],
+  });
+
+  expect(getWeekProgress(diary, '2027-01-04').furthestBelowExpected.category.id).toBe('vegetables');
+});

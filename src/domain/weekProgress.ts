@@ -45,9 +45,11 @@ function getScore(rows: readonly CategoryWeek[]): WeekScore | null {
 
 /** Returns the `belowExpected` rows, lowest share of the expected servings first; ties keep `sortOrder`. */
 export function listRowsBelowExpected(rows: readonly CategoryWeek[]): CategoryWeek[] {
-  const getExpectedShare = (row: CategoryWeek) => row.loggedServings / row.expectedServings;
+  // In a completed week, a small weekly target can be missed while `expectedServings` rounds down to 0.
+  const getExpectedShare = (row: CategoryWeek) =>
+    row.loggedServings / (row.expectedServings || row.targetServings);
   return rows
-    .filter((row) => row.progressStatus === 'belowExpected' && row.expectedServings > 0)
+    .filter((row) => row.progressStatus === 'belowExpected')
     .sort((first, second) => getExpectedShare(first) - getExpectedShare(second));
 }
 
