@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 import packageJson from './package.json';
 
+// Expo evaluates this file as a CommonJS module, and tsconfig.json loads no Node types.
+declare const __dirname: string;
+
 const APPLICATION_ID = 'app.gajo.diary';
 /** Increment for every upload to a store. */
 const BUILD_NUMBER = 1;
