@@ -94,6 +94,52 @@ describe('ranking', () => {
   });
 });
 
+describe('fallback', () => {
+  it('ignores a word that no document has', () => {
+    expect(searchNames('everything bagel', ['Bagel'], ['Pear'])).toEqual(['Bagel']);
+  });
+
+  it('ignores a modifier that another name has', () => {
+    expect(searchNames('fried okra', ['Okra'], ['Fried rice'])).toEqual(['Okra']);
+  });
+
+  it('ignores a word that only an alias has', () => {
+    expect(searchNames('hard egg', ['Egg'], ['Cheddar', 'hard cheese'])).toEqual(['Egg']);
+  });
+
+  it('returns each food in the order of the query', () => {
+    expect(searchNames('salmon and rice', ['Rice'], ['Salmon'], ['Pear'])).toEqual(['Salmon', 'Rice']);
+  });
+
+  it('leaves out a name that the query contains only in part', () => {
+    expect(searchNames('salmon and rice', ['Salmon'], ['Rice'], ['Rice cakes'])).toEqual(['Salmon', 'Rice']);
+  });
+
+  it('ranks the term with more words first', () => {
+    expect(searchNames('shrimp fried rice', ['Rice'], ['Fried rice'])).toEqual(['Fried rice', 'Rice']);
+  });
+
+  it('ranks the best match of each food before a second match of one', () => {
+    expect(searchNames('beans and rice', ['Pinto', 'beans'], ['Navy', 'beans'], ['Basmati', 'rice'])).toEqual(
+      ['Pinto', 'Basmati', 'Navy'],
+    );
+  });
+
+  it('ranks a contained name before a document whose aliases each have one word', () => {
+    expect(
+      searchNames('pan con queso', ['Dulces', 'pan dulce', 'concha', 'tarta de queso'], ['Queso']),
+    ).toEqual(['Queso', 'Dulces']);
+  });
+
+  it('does not apply when one name has all the words', () => {
+    expect(searchNames('rice chicken', ['Chicken and rice'], ['Rice'])).toEqual(['Chicken and rice']);
+  });
+
+  it.each(['qwzx vbnk', 'qwzx and', 'fried qwzx'])('returns nothing for %j', (query) => {
+    expect(searchNames(query, ['Fish and chips', 'fried'])).toEqual([]);
+  });
+});
+
 describe('typos', () => {
   it.each(['spinich', 'spnach', 'spinnach', 'spinahc', 'psinach', 'pinach', 'zpinach', 'aspinach'])(
     'corrects %s',

@@ -1,4 +1,6 @@
-import { getStem, isWithinOneEdit, splitIntoWords } from './searchText';
+import { createFallbackIndex, type Term } from './searchFallback';
+import { getStem, splitIntoWords } from './searchText';
+import { createVocabularyEntry, findCorrections, type VocabularyEntry } from './searchTypos';
 
 export interface SearchDocument {
   id: string;
@@ -24,14 +26,6 @@ interface IndexedDocument {
   stemText: string;
 }
 
-interface VocabularyEntry {
-  word: string;
-  stem: string;
-  firstLetter: string;
-  secondLetter: string;
-  documents: IndexedDocument[];
-}
-
 interface Match {
   id: string;
   rank: number;
@@ -45,42 +39,32 @@ const RANK = {
   nameStart: 4,
   nameWordStart: 5,
   aliasWordStart: 6,
-  separateWords: 7,
+  sameTerm: 7,
+  fallback: 8,
+  separateTerms: 9,
 } as const;
-
-/** A shorter word is one edit away from too many others. */
-const MIN_TYPO_LENGTH = 4;
-
-/** From this length, a misspelled word also matches the start of a word and its singular or plural. */
-const MIN_PARTIAL_TYPO_LENGTH = 6;
 
 function joinTerms(terms: readonly string[]): string {
   return `| ${terms.join(' | ')} |`;
 }
 
-function createVocabularyEntry(word: string): VocabularyEntry {
-  return {
-    word,
-    stem: getStem(word),
-    firstLetter: word.charAt(0),
-    secondLetter: word.charAt(1),
-    documents: [],
-  };
-}
-
 function indexDocuments(documents: readonly SearchDocument[]) {
-  const entriesByWord = new Map<string, VocabularyEntry>();
+  const entriesByWord = new Map<string, VocabularyEntry<IndexedDocument>>();
+  const terms: Term[] = [];
 
   const indexedDocuments = documents.map(({ id, name, aliases }) => {
     const document: IndexedDocument = { id, nameEndIndex: 0, text: '|', stemText: '|' };
     for (const term of [name, ...aliases]) {
+      const stems: string[] = [];
       for (const word of splitIntoWords(term)) {
         const entry = entriesByWord.get(word) ?? createVocabularyEntry(word);
         entriesByWord.set(word, entry);
         entry.documents.push(document);
         document.text += ` ${word}`;
         document.stemText += ` ${entry.stem}`;
+        stems.push(entry.stem);
       }
+      terms.push({ documentId: id, isName: term === name, stems });
       document.nameEndIndex ||= document.text.length;
       document.text += ' |';
       document.stemText += ' |';
@@ -90,7 +74,7 @@ function indexDocuments(documents: readonly SearchDocument[]) {
 
   // Within a rank, the shorter name is the closer match: Tomato before Tomatillo.
   indexedDocuments.sort((first, second) => first.nameEndIndex - second.nameEndIndex);
-  return { indexedDocuments, vocabulary: [...entriesByWord.values()] };
+  return { indexedDocuments, terms, vocabulary: [...entriesByWord.values()] };
 }
 
 function filterByWord(documents: readonly IndexedDocument[], word: string): IndexedDocument[] {
@@ -105,6 +89,11 @@ function findMatches(documents: readonly IndexedDocument[], words: readonly stri
   const exactPattern = joinTerms([words.join(' ')]);
   const stemPattern = joinTerms([words.map(getStem).join(' ')]);
   const prefixPattern = ` ${words.join(' ')}`;
+  const stemStarts = words.map((word) => ` ${getStem(word)}`);
+
+  function hasAllWords(stemTerm: string): boolean {
+    return stemStarts.every((stemStart) => stemTerm.includes(stemStart));
+  }
 
   function getRank({ text, stemText, nameEndIndex }: IndexedDocument): number {
     const exactIndex = text.indexOf(exactPattern);
@@ -117,7 +106,7 @@ function findMatches(documents: readonly IndexedDocument[], words: readonly stri
     }
     const prefixIndex = text.indexOf(prefixPattern);
     if (prefixIndex < 0) {
-      return RANK.separateWords;
+      return stemText.split('|').some(hasAllWords) ? RANK.sameTerm : RANK.separateTerms;
     }
     if (prefixIndex === 1) {
       return RANK.nameStart;
@@ -130,28 +119,6 @@ function findMatches(documents: readonly IndexedDocument[], words: readonly stri
     .map((document) => ({ id: document.id, rank: getRank(document) }));
 }
 
-function findCorrections(vocabulary: readonly VocabularyEntry[], input: string): VocabularyEntry[] {
-  const [firstLetter, secondLetter] = input;
-  // One edit leaves one of the first two letters among the first two, which rules out most words cheaply.
-  const candidates = vocabulary.filter(
-    (entry) =>
-      entry.firstLetter === firstLetter ||
-      entry.firstLetter === secondLetter ||
-      entry.secondLetter === firstLetter ||
-      entry.secondLetter === secondLetter,
-  );
-  if (input.length < MIN_PARTIAL_TYPO_LENGTH) {
-    return candidates.filter(({ word }) => isWithinOneEdit(input, word));
-  }
-  const inputStem = getStem(input);
-  return candidates.filter(
-    ({ word, stem }) =>
-      isWithinOneEdit(input, word) ||
-      isWithinOneEdit(inputStem, stem) ||
-      (word.length > input.length && isWithinOneEdit(input, word.slice(0, input.length))),
-  );
-}
-
 function sortIdsByRank(matches: readonly Match[]): string[] {
   const idsByRank = Object.values(RANK).map((): string[] => []);
   for (const { id, rank } of matches) {
@@ -162,14 +129,16 @@ function sortIdsByRank(matches: readonly Match[]): string[] {
 
 /**
  * Builds an index that ignores case, accents and punctuation, and matches word starts and plurals.
- * One typo is tolerated, but only when the query as typed matches no document.
+ * One typo is tolerated, but only when the query as typed matches no document. When no
+ * single name or alias has all the words, the names and aliases inside the query match instead.
  */
 export function createSearchIndex(documents: readonly SearchDocument[]): SearchIndex {
-  const { indexedDocuments, vocabulary } = indexDocuments(documents);
+  const { indexedDocuments, terms, vocabulary } = indexDocuments(documents);
+  const fallbackIndex = createFallbackIndex(terms);
 
   function findTypoMatches(words: readonly string[]): Match[] {
     const unknownWord = words.find((word) => filterByWord(indexedDocuments, word).length === 0);
-    if (!unknownWord || unknownWord.length < MIN_TYPO_LENGTH) {
+    if (!unknownWord) {
       return [];
     }
     return findCorrections(vocabulary, unknownWord).flatMap((correction) =>
@@ -180,6 +149,14 @@ export function createSearchIndex(documents: readonly SearchDocument[]): SearchI
     );
   }
 
+  function addFallbackMatches(matches: Match[], words: readonly string[]): Match[] {
+    if (matches.some(({ rank }) => rank < RANK.fallback)) {
+      return matches;
+    }
+    const fallbackIds = fallbackIndex.search(words.map(getStem));
+    return [...matches, ...fallbackIds.map((id) => ({ id, rank: RANK.fallback }))];
+  }
+
   return {
     search(query) {
       const words = splitIntoWords(query);
@@ -187,7 +164,7 @@ export function createSearchIndex(documents: readonly SearchDocument[]): SearchI
         return [];
       }
       const matches = findMatches(indexedDocuments, words);
-      return sortIdsByRank(matches.length > 0 ? matches : findTypoMatches(words));
+      return sortIdsByRank(addFallbackMatches(matches.length > 0 ? matches : findTypoMatches(words), words));
     },
   };
 }
