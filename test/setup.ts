@@ -11,3 +11,5 @@ delete Intl.NumberFormat.prototype.formatToParts;
 delete Intl.DateTimeFormat.prototype.formatRange;
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('expo-localization', () => require('./deviceLocale').expoLocalizationMock);
+jest.mock('expo-haptics');

@@ -1,0 +1,4 @@
+import { registerApp } from './src/registerApp';
+import { deviceServices } from './src/services/deviceServices';
+
+registerApp(deviceServices);

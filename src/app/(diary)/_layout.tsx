@@ -1,0 +1,3 @@
+export { DiaryLayout as default } from '../../components/navigation/DiaryLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../design-system';
+import type { Category, Entry } from '../../domain/types';
+import { useLocale } from '../../providers/LocaleProvider';
+import { openLogSheet } from './openLogSheet';
+import { useFrequentFoods } from './useFrequentFoods';
+
+interface FrequentFoodChipsProps {
+  category: Category;
+  entry: Entry;
+  variant?: 'default' | 'snackbar';
+  onSelectFood: (foodId: string | null) => void;
+}
+
+/** The chips that name the food of `entry`. Pressing the selected chip clears the food. */
+export function FrequentFoodChips({ category, entry, variant, onSelectFood }: FrequentFoodChipsProps) {
+  const { t } = useTranslation();
+  const { getFoodName } = useLocale();
+  const frequentFoods = useFrequentFoods(category);
+
+  return (
+    <>
+      {frequentFoods.map((food) => (
+        <Chip
+          key={food.id}
+          variant={variant}
+          label={getFoodName(food)}
+          selected={food.id === entry.foodId}
+          onPress={() => onSelectFood(food.id === entry.foodId ? null : food.id)}
+        />
+      ))}
+      <Chip
+        variant={variant}
+        label={t('common.undo.otherFood')}
+        onPress={() => openLogSheet({ categoryId: entry.categoryId, date: entry.date, entryId: entry.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CategoryProgress } from '../../domain/dayProgress';
+import { useLocale } from '../../providers/LocaleProvider';
+
+type ProgressFields = Pick<
+  CategoryProgress,
+  'category' | 'period' | 'servings' | 'target' | 'expectedServings'
+>;
+
+export interface ProgressText {
+  name: string;
+  /** "6.5" */
+  count: string;
+  /** "/ 10 this week"; empty for a daily category without a goal. */
+  suffix: string;
+  /** "6.5 / 10", or the count alone without a goal. */
+  fraction: string;
+  /** "Proteins, 6.5 of 10 this week" */
+  spoken: string;
+}
+
+export function useProgressText(): (progress: ProgressFields) => ProgressText {
+  const { t } = useTranslation();
+  const { formatNumber, getCategoryName } = useLocale();
+
+  return function getProgressText({ category, period, servings, target, expectedServings }) {
+    const weekKey =
+      expectedServings === null ? 'common.progress.completedWeek' : 'common.progress.currentWeek';
+    const periodText = period === 'weekly' ? t(weekKey) : '';
+    const name = getCategoryName(category);
+    const count = formatNumber(servings);
+    const targetText = target > 0 ? `/ ${formatNumber(target)}` : '';
+    const spokenCount =
+      target > 0
+        ? t('common.progress.countOfTarget', { servings: count, target: formatNumber(target) })
+        : count;
+    return {
+      name,
+      count,
+      suffix: `${targetText} ${periodText}`.trim(),
+      fraction: `${count} ${targetText}`.trim(),
+      spoken: `${name}, ${spokenCount} ${periodText}`.trim(),
+    };
+  };
+}

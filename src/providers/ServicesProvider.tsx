@@ -1,0 +1,14 @@
+import { createContext, type ReactNode } from 'react';
+
+import type { Services } from '../services/types';
+import { useRequiredContext } from './useRequiredContext';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
+}
