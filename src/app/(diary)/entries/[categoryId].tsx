@@ -1,0 +1,1 @@
+export { DayEntriesScreen as default } from '../../../components/entries/DayEntriesScreen';

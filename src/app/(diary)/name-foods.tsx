@@ -1,0 +1,1 @@
+export { UnnamedEntriesScreen as default } from '../../components/entries/UnnamedEntriesScreen';

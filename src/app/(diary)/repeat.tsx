@@ -1,0 +1,1 @@
+export { CopyEntriesSheet as default } from '../../components/entries/CopyEntriesSheet';

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, spacing, Text } from '../../design-system';
+import type { CategoryProgress } from '../../domain/dayProgress';
+import type { Entry } from '../../domain/types';
+import { useLocale } from '../../providers/LocaleProvider';
+import type { EntryFields } from '../../store/entriesSlice';
+import { useEntryName } from '../common/useEntryName';
+import { useProgressText } from '../common/useProgressText';
+
+interface EntryFormFooterProps {
+  progress: CategoryProgress;
+  fields: EntryFields;
+  /** The entry being edited, whose servings `progress` already includes. */
+  entry: Entry | undefined;
+  onSubmit: () => void;
+}
+
+export function EntryFormFooter({ progress, fields, entry, onSubmit }: EntryFormFooterProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useLocale();
+  const name = useEntryName()({ categoryId: progress.category.id, foodId: fields.foodId });
+  const servings = progress.servings - (entry?.servings ?? 0) + fields.servings;
+  const { count, suffix } = useProgressText()({ ...progress, servings });
+
+  return (
+    <View style={styles.footer}>
+      <View accessible style={styles.column}>
+        <Text variant="bodyStrong" scaleRole="control" numberOfLines={2}>
+          {`${name} · ${formatNumber(fields.servings)}`}
+        </Text>
+        <Text variant="caption" color="textSecondary" scaleRole="control">
+          {t('entries.sheet.preview', { progress: `${count} ${suffix}`.trim() })}
+        </Text>
+      </View>
+      <Button
+        label={t(entry ? 'common.save' : 'entries.sheet.add')}
+        onPress={onSubmit}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing[3] },
+  column: { flex: 1, paddingStart: spacing[1] },
+  button: { minWidth: '44%' },
+});

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles, Divider, Icon, PressableSurface, Text } from '../../design-system';
+import { findCategory } from '../../domain/categories';
+import type { Food } from '../../domain/types';
+import { useDiaryState } from '../../providers/DiaryProvider';
+import { useLocale } from '../../providers/LocaleProvider';
+
+interface FoodChoiceRowProps {
+  food: Food;
+  /** A food of any other category shows that category in place of its measure. */
+  currentCategoryId: string;
+  isSelected: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  onSelect: (food: Food) => void;
+}
+
+export function FoodChoiceRow({
+  food,
+  currentCategoryId,
+  isSelected,
+  isFirst,
+  isLast,
+  onSelect,
+}: FoodChoiceRowProps) {
+  const { t } = useTranslation();
+  const { getFoodName, getFoodPortion, getCategoryName } = useLocale();
+  const styles = useStyles();
+  const otherCategory = useDiaryState((state) =>
+    food.categoryId === currentCategoryId ? undefined : findCategory(state.categories, food.categoryId),
+  );
+  const detail = otherCategory
+    ? t('entries.sheet.otherCategory', { category: getCategoryName(otherCategory) })
+    : getFoodPortion(food)?.measure;
+
+  return (
+    <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
+      {!isFirst && <Divider />}
+      <PressableSurface
+        role="radio"
+        feedback="highlight"
+        aria-label={getFoodName(food)}
+        aria-valuetext={detail}
+        aria-checked={isSelected}
+        onPress={() => onSelect(food)}
+        style={styles.row}
+      >
+        {isSelected && <Icon name="check" size={18} color="primary" />}
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textPrimary'}>
+            {getFoodName(food)}
+          </Text>
+          <Text
+            variant={otherCategory ? 'captionBold' : 'caption'}
+            color={otherCategory ? 'primary' : 'textSecondary'}
+          >
+            {detail}
+          </Text>
+        </View>
+      </PressableSurface>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  item: { overflow: 'hidden', backgroundColor: colors.surface },
+  firstItem: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
+  lastItem: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[2],
+    minHeight: sizes.listRow,
+    paddingVertical: spacing[2],
+    paddingHorizontal: spacing[4],
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing[3],
+  },
+}));
