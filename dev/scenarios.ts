@@ -1,0 +1,86 @@
+import { CATEGORY_ICON_NAMES, SWATCHES } from '../src/design-system';
+import { BUILT_IN_CATEGORY_IDS, type Category } from '../src/domain/types';
+import type { CategoryFields } from '../src/domain/categories';
+import type { Services } from '../src/services/types';
+import { createDailyEntries } from '../test/fakes/exampleWeek';
+import { createFakeClock } from '../test/fakes/fakeClock';
+import { createFakeStorage, type CallPattern } from '../test/fakes/fakeStorage';
+import { appendCustomCategory, createBuiltInCategories, createEntry, CURRENT_DATE } from '../test/fakes/records';
+import { serializeDiary, type DiaryContents } from '../test/fakes/storedDiary';
+import { AdPlaceholder, FailedAd } from './adBanners';
+import { createSampleEntries } from './sampleDiary';
+
+const CURRENT_MONTH_KEY = 'gajo/entries/2027-01';
+const CUSTOM_CATEGORY_COUNT = 16;
+
+function createStorage(contents: DiaryContents = { entries: createSampleEntries() }) {
+  return createFakeStorage(serializeDiary(contents));
+}
+
+function createFailingStorage(pattern: CallPattern) {
+  const storage = createStorage();
+  storage.failCalls(pattern);
+  return storage;
+}
+
+function createUniformCategories(fields: Partial<CategoryFields>): Category[] {
+  return createBuiltInCategories(Object.fromEntries(BUILT_IN_CATEGORY_IDS.map((id) => [id, fields])));
+}
+
+function createLargeCategoryList(): DiaryContents {
+  let categories: readonly Category[] = createUniformCategories({ active: true });
+  const entries = createSampleEntries();
+  for (let index = 0; index < CUSTOM_CATEGORY_COUNT; index++) {
+    const id = `custom-${index}`;
+    categories = appendCustomCategory(categories, {
+      id,
+      customName: index === 0 ? 'Fermented and pickled foods 30' : `Category ${index + 1}`,
+      color: SWATCHES[(index + 9) % SWATCHES.length]?.hex,
+      icon: CATEGORY_ICON_NAMES[(index + 9) % CATEGORY_ICON_NAMES.length],
+      period: index % 2 === 0 ? 'weekly' : 'daily',
+      target: index % 2 === 0 ? 12.5 : 1,
+    });
+    entries.push(...createDailyEntries(id, [1, index % 2, 0.5, index % 3]));
+  }
+  return { categories, entries };
+}
+
+/** Every scenario runs on in-memory storage and a fixed clock, so none touches a real diary. */
+const SCENARIOS: Record<string, () => Partial<Services> & Pick<Services, 'storage'>> = {
+  'fresh-install': () => ({ storage: createFakeStorage() }),
+  empty: () => ({
+    storage: createStorage({
+      categories: createBuiltInCategories({}, CURRENT_DATE),
+      settings: { longPressHintShown: false },
+    }),
+  }),
+  'one-entry': () => ({ storage: createStorage({ entries: [createEntry()] }) }),
+  sample: () => ({ storage: createStorage() }),
+  'one-category': () => ({
+    storage: createStorage({ categories: createBuiltInCategories().slice(0, 1), entries: createSampleEntries() }),
+  }),
+  'many-categories': () => ({ storage: createStorage(createLargeCategoryList()) }),
+  'all-hidden': () => ({ storage: createStorage({ categories: createUniformCategories({ active: false }) }) }),
+  'no-targets': () => ({
+    storage: createStorage({ categories: createUniformCategories({ target: 0 }), entries: createSampleEntries() }),
+  }),
+  ad: () => ({ storage: createStorage(), AdBanner: AdPlaceholder }),
+  'failed-ad': () => ({ storage: createStorage(), AdBanner: FailedAd }),
+  'failing-writes': () => ({ storage: createFailingStorage({ method: 'setItem' }) }),
+  'failing-erase': () => ({ storage: createFailingStorage({ method: 'multiRemove' }) }),
+  'unreadable-month': () => ({ storage: createFailingStorage({ method: 'getItem', key: CURRENT_MONTH_KEY }) }),
+  'unreadable-diary': () => ({ storage: createFailingStorage({ method: 'getAllKeys' }) }),
+  'corrupt-data': () => {
+    const storage = createStorage();
+    storage.items.set(CURRENT_MONTH_KEY, '{"version":1,"data":{"2027-01');
+    return { storage };
+  },
+};
+
+export function createScenarioServices(scenarioName: string): Partial<Services> {
+  const createServices = SCENARIOS[scenarioName];
+  if (!createServices) {
+    throw new Error(`scenario ${scenarioName} is not one of: ${Object.keys(SCENARIOS).join(', ')}`);
+  }
+  return { clock: createFakeClock(), AdBanner: null, ...createServices() };
+}
