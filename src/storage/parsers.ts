@@ -1,16 +1,18 @@
 import type * as z from 'zod/mini';
 
+import { findCategory } from '../domain/categories';
 import { getYearMonth } from '../domain/dates';
 import { DEFAULT_SETTINGS } from '../domain/settings';
-import type {
-  Category,
-  EntriesByDate,
-  Entry,
-  FoodChanges,
-  Reminder,
-  Settings,
-  UserFoods,
-  YearMonth,
+import {
+  BUILT_IN_CATEGORY_IDS,
+  type Category,
+  type EntriesByDate,
+  type Entry,
+  type FoodChanges,
+  type Reminder,
+  type Settings,
+  type UserFoods,
+  type YearMonth,
 } from '../domain/types';
 import {
   categorySchema,
@@ -69,6 +71,15 @@ export const parseSettings: DataParser<Settings> = (input, onInvalid) => {
 
 export const parseCategories: DataParser<Category[]> = (input, onInvalid) =>
   parseRecords(categorySchema, input, onInvalid).sort((first, second) => first.sortOrder - second.sortOrder);
+
+/** Onboarding stores every built-in, so afterwards a list that lacks one is damaged. */
+export const parseOnboardedCategories: DataParser<Category[]> = (input, onInvalid) => {
+  const categories = parseCategories(input, onInvalid);
+  if (!BUILT_IN_CATEGORY_IDS.every((id) => findCategory(categories, id))) {
+    onInvalid();
+  }
+  return categories;
+};
 
 export const parseReminders: DataParser<Reminder[]> = (input, onInvalid) =>
   parseRecords(reminderSchema, input, onInvalid);

@@ -38,7 +38,10 @@ export const categorySchema: z.ZodMiniType<Category> = z
     sortOrder: z.int(),
     createdAt: z.iso.datetime(),
   })
-  .check(z.refine((category) => Boolean(category.customName ?? category.nameKey)));
+  .check(
+    z.refine(({ customName, nameKey }) => Boolean(customName ?? nameKey)),
+    z.refine(({ id, nameKey, builtIn }) => nameKey === (builtIn ? id : null)),
+  );
 
 const editableFoodShape = {
   categoryId: idSchema,
@@ -55,7 +58,8 @@ export const foodSchema: z.ZodMiniType<Food> = z.object({
   createdAt: z.iso.datetime(),
 });
 
-export const foodChangesSchema: z.ZodMiniType<FoodChanges> = z.partial(z.object(editableFoodShape));
+// Every field is optional, so only a strict object detects a damaged field name.
+export const foodChangesSchema: z.ZodMiniType<FoodChanges> = z.partial(z.strictObject(editableFoodShape));
 
 export const entrySchema: z.ZodMiniType<Entry> = z.object({
   id: idSchema,

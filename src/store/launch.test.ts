@@ -162,3 +162,25 @@ it('does not treat a key as missing when storage stops listing it after a failed
 
   expect(getState().launchStatus).toBe('unreadable');
 });
+
+it('reports a category list that lacks a built-in as recovered', async () => {
+  const { getState } = await launchStore({ categories: categories.slice(1) });
+
+  expect(getState().recoveredKeys).toEqual(['gajo/categories']);
+});
+
+it('restores a built-in whose id is damaged without duplicating it', async () => {
+  const { getState } = await launchStore({
+    categories: categories.with(1, { ...categories[1], id: 'fru1ts' }),
+  });
+
+  expect(getState().categories.filter(({ nameKey }) => nameKey === 'fruits')).toMatchObject([
+    { id: 'fruits' },
+  ]);
+});
+
+it('backs up a food override with a damaged field name', async () => {
+  const { storage } = await launchStore({ builtInOverrides: { carrot: { nbme: 'Baby carrots' } } });
+
+  expect(listBackups(storage)).toHaveLength(1);
+});

@@ -8,6 +8,7 @@ import { readDocument } from '../storage/documents';
 import { parseMonthKey, STORAGE_KEYS } from '../storage/keys';
 import {
   parseCategories,
+  parseOnboardedCategories,
   parseReminders,
   parseSettings,
   parseUserFoods,
@@ -40,9 +41,13 @@ export async function readLaunchDocuments(
     return data;
   }
 
-  const [settings, storedCategories, userFoods, reminders] = await Promise.all([
-    readCollection(STORAGE_KEYS.settings, parseSettings, DEFAULT_SETTINGS),
-    readCollection(STORAGE_KEYS.categories, parseCategories, []),
+  const settings = await readCollection(STORAGE_KEYS.settings, parseSettings, DEFAULT_SETTINGS);
+  const [storedCategories, userFoods, reminders] = await Promise.all([
+    readCollection(
+      STORAGE_KEYS.categories,
+      settings.onboardingDone ? parseOnboardedCategories : parseCategories,
+      [],
+    ),
     readCollection(STORAGE_KEYS.userFoods, parseUserFoods, NO_USER_FOODS),
     readCollection(STORAGE_KEYS.reminders, parseReminders, []),
   ]);
