@@ -1,0 +1,1 @@
+export { ManageFoodsScreen as default } from '../../../components/foods/ManageFoodsScreen';

@@ -1,0 +1,50 @@
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createThemedStyles, Text } from '../../design-system';
+import { BaseTextInput } from '../../design-system/components/BaseTextInput';
+
+interface TargetInputProps extends Omit<ComponentProps<typeof BaseTextInput>, 'variant'> {
+  value: string;
+  isInvalid: boolean;
+}
+
+/** A large number field that is as wide as its text. */
+export function TargetInput({ isInvalid, ...inputProps }: TargetInputProps) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <Text aria-hidden variant="display" scaleRole="control" numberOfLines={1} style={styles.sizingText}>
+        {inputProps.value || '0'}
+      </Text>
+      <BaseTextInput
+        variant="display"
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[StyleSheet.absoluteFill, styles.input]}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  field: {
+    minWidth: spacing[12],
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: radii.medium,
+    borderCurve: 'continuous',
+    backgroundColor: colors.background,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  sizingText: { paddingVertical: spacing[1], paddingHorizontal: spacing[2] + spacing[0.5], opacity: 0 },
+  input: { width: '100%', textAlign: 'center' },
+}));
