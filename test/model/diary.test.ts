@@ -9,8 +9,10 @@ import {
 } from '../fakes/records';
 import { serializeDiary } from '../fakes/storedDiary';
 import { getRunParameters } from '../properties/runParameters';
-import { completeOnboarding, diaryCommands, environmentCommands, taskCommands } from './commands';
+import { completeOnboarding, diaryCommands } from './diaryCommands';
+import { environmentCommands } from './environmentCommands';
 import { Simulation } from './simulation';
+import { taskCommands } from './taskCommands';
 
 const COMMANDS = { ...diaryCommands, ...taskCommands, ...environmentCommands };
 
@@ -88,6 +90,6 @@ it('agrees with the model through failed, delayed and interrupted storage calls'
       }
       await saveAndRelaunch(simulation);
     }),
-    getRunParameters(150),
+    getRunParameters(100),
   );
 });

@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import { createFakeStorage } from '../fakes/fakeStorage';
 
 /**
- * Returns a storage whose calls stay pending until the test settles them, one at a time and in call
- * order. Abandoning it with calls pending is equivalent to killing the process.
+ * Returns a storage whose calls stay pending until the test settles them, one at a time.
+ * Abandoning it with calls pending is equivalent to killing the process.
  */
 export function createGatedStorage(items) {
   const storage = createFakeStorage(items);
@@ -27,8 +27,8 @@ export function createGatedStorage(items) {
     pendingCalls,
 
     /** `outcome` is `success`, `failure` or `lateFailure`, a write that takes effect and still rejects. */
-    settleNextCall(outcome) {
-      const call = pendingCalls.shift();
+    settleCall(outcome, callIndex = 0) {
+      const [call] = pendingCalls.splice(callIndex, 1);
       rejectsAfterWriting = outcome === 'lateFailure' && call.method === 'setItem';
       if (outcome === 'success' || rejectsAfterWriting) {
         call.resolve();

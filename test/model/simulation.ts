@@ -41,7 +41,7 @@ export class Simulation {
     void this.state.loadDiary();
     await this.gate.waitForMicrotasks();
     for (let callIndex = 0; this.gate.pendingCalls.length > 0; callIndex++) {
-      this.gate.settleNextCall(callIndex === failingCallIndex ? 'failure' : 'success');
+      this.gate.settleCall(callIndex === failingCallIndex ? 'failure' : 'success');
       await this.gate.waitForMicrotasks();
     }
   }
@@ -76,10 +76,10 @@ export class Simulation {
     }
   }
 
-  /** Settles up to `count` pending calls with `outcome`. */
-  async settleCalls(count, outcome) {
-    for (let index = 0; index < count && this.gate.pendingCalls.length > 0; index++) {
-      const { method } = this.gate.settleNextCall(outcome);
+  /** Settles up to `count` pending calls with `outcome`, skipping those before `callIndex`. */
+  async settleCalls(count, outcome, callIndex = 0) {
+    for (let index = 0; index < count && this.gate.pendingCalls.length > callIndex; index++) {
+      const { method } = this.gate.settleCall(outcome, callIndex);
       if (outcome !== 'success' && this.task) {
         this.task.mayFail = true;
         this.hasListingFailed ||= method === 'getAllKeys';
