@@ -4,14 +4,33 @@ import type { CategoryFields } from '../src/domain/categories';
 import type { Services } from '../src/services/types';
 import { createDailyEntries } from '../test/fakes/exampleWeek';
 import { createFakeClock } from '../test/fakes/fakeClock';
+import { createFakeReminderScheduler } from '../test/fakes/fakeReminderScheduler';
 import { createFakeStorage, type CallPattern } from '../test/fakes/fakeStorage';
-import { appendCustomCategory, createBuiltInCategories, createEntry, CURRENT_DATE } from '../test/fakes/records';
+import {
+  appendCustomCategory,
+  createBuiltInCategories,
+  createEntry,
+  CURRENT_DATE,
+} from '../test/fakes/records';
+import { createReminder } from '../test/fakes/reminderRecords';
 import { serializeDiary, type DiaryContents } from '../test/fakes/storedDiary';
 import { AdPlaceholder, FailedAd } from './adBanners';
 import { createSampleEntries } from './sampleDiary';
 
 const CURRENT_MONTH_KEY = 'gajo/entries/2027-01';
 const CUSTOM_CATEGORY_COUNT = 16;
+
+const SAMPLE_REMINDERS = [
+  createReminder({ time: '08:30', weekdays: [6, 7], label: 'Weekend breakfast', enabled: false }),
+  createReminder({ time: '13:30', weekdays: [1, 2, 3, 4, 5], label: 'After lunch' }),
+  createReminder({ id: 'evening' }),
+];
+
+const MAXIMUM_REMINDERS = [
+  ...SAMPLE_REMINDERS,
+  createReminder({ time: '21:15', weekdays: [1, 3], label: 'Soak the beans and chickpeas for Tuesday' }),
+  createReminder({ time: '22:00', weekdays: [7], label: 'Look back at the week' }),
+];
 
 function createStorage(contents: DiaryContents = { entries: createSampleEntries() }) {
   return createFakeStorage(serializeDiary(contents));
@@ -45,7 +64,7 @@ function createLargeCategoryList(): DiaryContents {
   return { categories, entries };
 }
 
-/** Every scenario runs on in-memory storage and a fixed clock, so none touches a real diary. */
+/** Every scenario runs on in-memory storage, a fixed clock and the fake scheduler, so none touches real data. */
 const SCENARIOS: Record<string, () => Partial<Services> & Pick<Services, 'storage'>> = {
   'fresh-install': () => ({ storage: createFakeStorage() }),
   empty: () => ({
@@ -57,19 +76,52 @@ const SCENARIOS: Record<string, () => Partial<Services> & Pick<Services, 'storag
   'one-entry': () => ({ storage: createStorage({ entries: [createEntry()] }) }),
   sample: () => ({ storage: createStorage() }),
   'one-category': () => ({
-    storage: createStorage({ categories: createBuiltInCategories().slice(0, 1), entries: createSampleEntries() }),
+    storage: createStorage({
+      categories: createBuiltInCategories().slice(0, 1),
+      entries: createSampleEntries(),
+    }),
   }),
   'many-categories': () => ({ storage: createStorage(createLargeCategoryList()) }),
-  'all-hidden': () => ({ storage: createStorage({ categories: createUniformCategories({ active: false }) }) }),
+  'all-hidden': () => ({
+    storage: createStorage({ categories: createUniformCategories({ active: false }) }),
+  }),
   'no-targets': () => ({
-    storage: createStorage({ categories: createUniformCategories({ target: 0 }), entries: createSampleEntries() }),
+    storage: createStorage({
+      categories: createUniformCategories({ target: 0 }),
+      entries: createSampleEntries(),
+    }),
   }),
   ad: () => ({ storage: createStorage(), AdBanner: AdPlaceholder }),
   'failed-ad': () => ({ storage: createStorage(), AdBanner: FailedAd }),
   'failing-writes': () => ({ storage: createFailingStorage({ method: 'setItem' }) }),
   'failing-erase': () => ({ storage: createFailingStorage({ method: 'multiRemove' }) }),
-  'unreadable-month': () => ({ storage: createFailingStorage({ method: 'getItem', key: CURRENT_MONTH_KEY }) }),
+  'unreadable-month': () => ({
+    storage: createFailingStorage({ method: 'getItem', key: CURRENT_MONTH_KEY }),
+  }),
   'unreadable-diary': () => ({ storage: createFailingStorage({ method: 'getAllKeys' }) }),
+  reminders: () => ({
+    storage: createStorage({ reminders: SAMPLE_REMINDERS }),
+    reminderScheduler: createFakeReminderScheduler({
+      permissionStatus: 'granted',
+      exactAlarmStatus: 'denied',
+    }),
+  }),
+  'reminder-limit': () => ({ storage: createStorage({ reminders: MAXIMUM_REMINDERS }) }),
+  'permission-denied': () => ({
+    storage: createStorage({ reminders: SAMPLE_REMINDERS }),
+    reminderScheduler: createFakeReminderScheduler({ permissionStatus: 'denied' }),
+  }),
+  'fresh-install-denied': () => ({
+    storage: createFakeStorage(),
+    reminderScheduler: createFakeReminderScheduler({ promptResult: 'denied' }),
+  }),
+  'failing-scheduler': () => ({
+    storage: createStorage({ reminders: SAMPLE_REMINDERS }),
+    reminderScheduler: createFakeReminderScheduler({
+      permissionStatus: 'granted',
+      failingMethods: ['schedule'],
+    }),
+  }),
   'corrupt-data': () => {
     const storage = createStorage();
     storage.items.set(CURRENT_MONTH_KEY, '{"version":1,"data":{"2027-01');
@@ -82,5 +134,10 @@ export function createScenarioServices(scenarioName: string): Partial<Services> 
   if (!createServices) {
     throw new Error(`scenario ${scenarioName} is not one of: ${Object.keys(SCENARIOS).join(', ')}`);
   }
-  return { clock: createFakeClock(), AdBanner: null, ...createServices() };
+  return {
+    clock: createFakeClock(),
+    reminderScheduler: createFakeReminderScheduler({ permissionStatus: 'granted' }),
+    AdBanner: null,
+    ...createServices(),
+  };
 }

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { AccessibilityInfo, Alert, Share } from 'react-native';
+import { AccessibilityInfo, Alert, Linking, Share } from 'react-native';
 
 import { createClock } from './clock';
+import { deviceReminderScheduler } from './deviceReminderScheduler';
+import { DeviceTimePicker } from './DeviceTimePicker';
 import type { ConfirmationOptions, Services } from './types';
 
 function showConfirmation({
@@ -31,11 +33,14 @@ export const deviceServices: Services = {
     () => new Date(),
     () => getCalendars()[0].timeZone ?? 'UTC',
   ),
+  reminderScheduler: deviceReminderScheduler,
   createId: randomUUID,
   showConfirmation,
   async shareText(text) {
     await Share.share({ message: text });
   },
+  openSystemSettings: () => Linking.openSettings(),
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  TimePicker: DeviceTimePicker,
   AdBanner: null,
 };

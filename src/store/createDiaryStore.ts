@@ -6,6 +6,7 @@ import { createEntriesSlice } from './entriesSlice';
 import { createFoodsSlice } from './foodsSlice';
 import { createEmptyState } from './initialState';
 import { createPersistence } from './persistence';
+import { createRemindersSlice } from './remindersSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createStorageSlice } from './storageSlice';
 import type { DiaryState, DiaryStore, SliceContext, StoreServices } from './types';
@@ -24,12 +25,15 @@ export function createDiaryStore(services: StoreServices): DiaryStore {
       launchStatus: 'loading',
       currentDate: services.clock.getCurrentDate(),
       timeZone: services.clock.getTimeZone(),
+      isPermissionMissing: false,
+      exactAlarmStatus: 'unavailable',
       ...createStorageSlice(context),
       ...createDateSlice(context),
       ...createSettingsSlice(context),
       ...createCategoriesSlice(context),
       ...createFoodsSlice(context),
       ...createEntriesSlice(context),
+      ...createRemindersSlice(context),
       ...createUndoSlice(context),
     };
   });

@@ -9,7 +9,12 @@ export const NO_USER_FOODS: UserFoods = { customFoods: [], builtInOverrides: {} 
 /** Returns the state of a diary with nothing stored, as before launch and after an erase. */
 export function createEmptyState(): Omit<
   DiaryState,
-  keyof DiaryActions | 'launchStatus' | 'currentDate' | 'timeZone'
+  | keyof DiaryActions
+  | 'launchStatus'
+  | 'currentDate'
+  | 'timeZone'
+  | 'isPermissionMissing'
+  | 'exactAlarmStatus'
 > {
   return {
     settings: DEFAULT_SETTINGS,
@@ -17,6 +22,7 @@ export function createEmptyState(): Omit<
     userFoods: NO_USER_FOODS,
     foodsById: mergeFoods(catalogFoods, NO_USER_FOODS),
     reminders: [],
+    reminderFailure: null,
     entriesByMonth: {},
     unloadedMonths: {},
     hasWriteFailed: false,

@@ -29,7 +29,7 @@ export type DiaryActions = ActionsOf<DiaryState>;
 
 export type DiaryStore = StoreApi<DiaryState>;
 
-export type StoreServices = Pick<Services, 'storage' | 'clock' | 'createId'>;
+export type StoreServices = Pick<Services, 'storage' | 'clock' | 'reminderScheduler' | 'createId'>;
 
 export interface SliceContext extends StoreServices, Persistence {
   getState: DiaryStore['getState'];

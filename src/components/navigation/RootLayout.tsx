@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { fontAssets, Screen } from '../../design-system';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
 import { useDiaryLifecycle } from '../../providers/useDiaryLifecycle';
+import { useReminderLifecycle } from '../../providers/useReminderLifecycle';
 import { useUndoTimer } from '../../providers/useUndoTimer';
 import { ReadFailureState } from '../common/ReadFailureState';
 import { StorageBannerLayout } from './StorageBannerLayout';
@@ -33,6 +34,7 @@ export function RootLayout() {
   const { loadDiary } = useDiaryActions();
   const isLoading = launchStatus === 'loading' || !(areFontsLoaded || fontError);
   useDiaryLifecycle();
+  useReminderLifecycle(!isLoading && launchStatus === 'ready');
   useUndoTimer();
 
   useEffect(() => {

@@ -5,6 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getLegalDocument, LEGAL_DOCUMENT_IDS } from '../../content/legal';
 import { Button, CheckboxRow, IconBadge, ListGroup, spacing } from '../../design-system';
 import { useLocale } from '../../providers/LocaleProvider';
+import { DailyReminderRow } from '../reminders/DailyReminderRow';
+import { ReminderAlerts } from '../reminders/ReminderAlerts';
 import { OnboardingSlide } from './OnboardingSlide';
 
 interface NoticeSlideProps {
@@ -33,7 +35,9 @@ export function NoticeSlide({ isAccepted, onAcceptedChange }: NoticeSlideProps) 
           checked={isAccepted}
           onCheckedChange={onAcceptedChange}
         />
+        <DailyReminderRow />
       </ListGroup>
+      <ReminderAlerts />
       <View style={styles.links}>
         {LEGAL_DOCUMENT_IDS.map((documentId) => (
           <Button
