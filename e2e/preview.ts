@@ -32,7 +32,7 @@ export const previewConfig = {
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: process.env.PREVIEW_URL
     ? undefined

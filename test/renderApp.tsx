@@ -8,6 +8,9 @@ import { createFakeServices } from './fakes/fakeServices';
 import { createFakeStorage } from './fakes/fakeStorage';
 import { serializeDiary } from './fakes/storedDiary';
 
+// The Reanimated mock runs worklets during render, which strict mode would report for every animation.
+jest.requireActual('react-native-reanimated').configureReanimatedLogger({ strict: false });
+
 const appStateListeners = new Set();
 
 /** Advances the fake timers and settles the promises and renders that follow. */
@@ -26,8 +29,15 @@ export async function changeAppState(...appStates) {
 /**
  * Renders the whole app on fake services. `contents` are the fields of an onboarded diary (see
  * serializeDiary); `services` overrides fakes, and its `storage` takes the place of `contents`.
+ * `routes` replaces route modules by their path under src/app.
  */
-export async function renderApp({ url = '/', locale = 'en-US', services: overrides, ...contents } = {}) {
+export async function renderApp({
+  url = '/',
+  locale = 'en-US',
+  services: overrides,
+  routes = {},
+  ...contents
+} = {}) {
   const services = createFakeServices({ storage: createFakeStorage(serializeDiary(contents)), ...overrides });
   setDeviceLocale(locale);
   jest.spyOn(AppState, 'addEventListener').mockImplementation((eventName, listener) => {
@@ -37,10 +47,13 @@ export async function renderApp({ url = '/', locale = 'en-US', services: overrid
     return { remove: () => appStateListeners.delete(listener) };
   });
 
-  const { getPathname } = await renderRouter('./src/app', {
-    initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-  });
+  const { getPathname } = await renderRouter(
+    { appDir: './src/app', overrides: routes },
+    {
+      initialUrl: url,
+      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    },
+  );
   await advanceTime();
 
   return {
@@ -53,7 +66,7 @@ export async function renderApp({ url = '/', locale = 'en-US', services: overrid
     /** Unmounts the app and launches it again on the same services. */
     async relaunchApp(options = {}) {
       await screen.unmount();
-      return renderApp({ locale, services, ...options });
+      return renderApp({ locale, services, routes, ...options });
     },
   };
 }

@@ -8,7 +8,10 @@ for (const memberName of Object.getOwnPropertyNames(Intl)) {
   }
 }
 delete Intl.NumberFormat.prototype.formatToParts;
-delete Intl.DateTimeFormat.prototype.formatRange;
+// Fake timers bind this method when they wrap a formatter, so it throws instead of being deleted.
+Intl.DateTimeFormat.prototype.formatRange = () => {
+  throw new TypeError('Hermes has no Intl.DateTimeFormat.prototype.formatRange');
+};
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-localization', () => require('./deviceLocale').expoLocalizationMock);

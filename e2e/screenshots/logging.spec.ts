@@ -15,7 +15,10 @@ async function showSlide(page, t, slideIndex) {
 }
 
 ['logging', 'week', 'notice'].forEach((name, slideIndex) =>
-  captureScreen(`onboarding-${name}`, { scenario: 'fresh-install', prepare: (page, t) => showSlide(page, t, slideIndex) }),
+  captureScreen(`onboarding-${name}`, {
+    scenario: 'fresh-install',
+    prepare: (page, t) => showSlide(page, t, slideIndex),
+  }),
 );
 
 for (const documentId of ['terms', 'privacy', 'medical-notice']) {
@@ -28,7 +31,16 @@ captureScreen('today-past-day', { prepare: (page, t) => getButton(page, t('today
 captureScreen('today-hint', { scenario: 'empty', prepare: (page, t) => getAddButton(page, t).click() });
 captureScreen('today-many-categories', { scenario: 'many-categories', height: 1200 });
 
-for (const scenario of ['empty', 'all-hidden', 'no-targets', 'ad', 'failing-writes', 'corrupt-data', 'unreadable-month', 'unreadable-diary']) {
+for (const scenario of [
+  'empty',
+  'all-hidden',
+  'no-targets',
+  'ad',
+  'failing-writes',
+  'corrupt-data',
+  'unreadable-month',
+  'unreadable-diary',
+]) {
   captureScreen(`today-${scenario}`, { scenario });
 }
 
@@ -56,9 +68,21 @@ captureScreen('repeat-empty', { url: '/repeat', scenario: 'empty' });
 captureScreen('day-entries', { url: '/entries/carbohydrates' });
 captureScreen('day-entries-deleted', {
   url: '/entries/vegetables',
-  prepare: (page, t) => page.getByRole('button', { name: t('entries.deleteEntry', { name: '' }) }).first().click(),
+  prepare: (page, t) =>
+    page
+      .getByRole('button', { name: t('entries.deleteEntry', { name: '' }) })
+      .first()
+      .click(),
 });
 captureScreen('day-entries-empty', { url: '/entries/legumes' });
 captureScreen('name-foods', { url: '/name-foods?startDate=2027-01-11&endDate=2027-01-17' });
 captureScreen('not-found', { url: '/missing' });
-captureScreen('write-failed-on-page', { url: '/entries/fruits', scenario: 'failing-writes', prepare: (page, t) => page.getByRole('button', { name: t('entries.deleteEntry', { name: '' }) }).first().click() });
+captureScreen('write-failed-on-page', {
+  url: '/entries/fruits',
+  scenario: 'failing-writes',
+  prepare: (page, t) =>
+    page
+      .getByRole('button', { name: t('entries.deleteEntry', { name: '' }) })
+      .first()
+      .click(),
+});

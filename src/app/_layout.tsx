@@ -1,4 +1,2 @@
 export { CrashScreen as ErrorBoundary } from '../components/navigation/CrashScreen';
 export { RootLayout as default } from '../components/navigation/RootLayout';
-
-export const unstable_settings = { anchor: '(diary)' };

@@ -7,7 +7,6 @@ const REFERENCE_MONDAY = '2024-01-01';
 export interface DateFormatOptions {
   /** BCP 47 tag of the interface language and the device's region. */
   localeTag: string;
-  timeZone: string;
   /** Null when the device does not report it; the locale then decides. */
   uses24hourClock: boolean | null;
   /** Dates in any other year are formatted with their year. */
@@ -16,16 +15,11 @@ export interface DateFormatOptions {
 
 export type DateFormatters = ReturnType<typeof createDateFormatters>;
 
-export function createDateFormatters({
-  localeTag,
-  timeZone,
-  uses24hourClock,
-  currentYear,
-}: DateFormatOptions) {
+export function createDateFormatters({ localeTag, uses24hourClock, currentYear }: DateFormatOptions) {
   // Constructing an Intl.DateTimeFormat is slow on Hermes.
   const formattersByOptions = new Map<string, Intl.DateTimeFormat>();
 
-  /** `new Date('YYYY-MM-DD')` is midnight UTC, so `timeZone` defaults to UTC. */
+  /** `new Date('YYYY-MM-DD')` is midnight UTC, so every formatter uses UTC. */
   function formatInstant(isoText: string, options: Intl.DateTimeFormatOptions): string {
     const optionsKey = JSON.stringify(options);
     const formatter =
@@ -77,8 +71,5 @@ export function createDateFormatters({
 
     /** Formats an `HH:mm` wall-clock time. */
     formatTime: (time: string) => formatInstant(`${REFERENCE_MONDAY}T${time}:00Z`, timeOptions),
-
-    /** Formats the time of an ISO timestamp in the device's time zone. */
-    formatTimestamp: (timestamp: string) => formatInstant(timestamp, { ...timeOptions, timeZone }),
   };
 }

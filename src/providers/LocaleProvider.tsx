@@ -34,7 +34,7 @@ export function LocaleProvider({ children }: { children: ReactNode }) {
       localeTag,
       timeZone,
       uses24hourClock,
-      ...createDateFormatters({ localeTag, timeZone, uses24hourClock, currentYear }),
+      ...createDateFormatters({ localeTag, uses24hourClock, currentYear }),
       ...createNumberFormatters(i18n.t, {
         decimalSeparator: decimalSeparator ?? '.',
         usesUsUnits: measurementSystem === 'us',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../design-system';
+import { Chip, ChipGroup, spacing } from '../../design-system';
 import type { Category, Entry } from '../../domain/types';
 import { useLocale } from '../../providers/LocaleProvider';
 import { openLogSheet } from './openLogSheet';
@@ -20,21 +21,29 @@ export function FrequentFoodChips({ category, entry, variant, onSelectFood }: Fr
   const frequentFoods = useFrequentFoods(category);
 
   return (
-    <>
-      {frequentFoods.map((food) => (
-        <Chip
-          key={food.id}
-          variant={variant}
-          label={getFoodName(food)}
-          selected={food.id === entry.foodId}
-          onPress={() => onSelectFood(food.id === entry.foodId ? null : food.id)}
-        />
-      ))}
+    <View style={styles.line}>
+      <ChipGroup layout="scroll" style={styles.foods}>
+        {frequentFoods.map((food) => (
+          <Chip
+            key={food.id}
+            variant={variant}
+            label={getFoodName(food)}
+            selected={food.id === entry.foodId}
+            onPress={() => onSelectFood(food.id === entry.foodId ? null : food.id)}
+          />
+        ))}
+      </ChipGroup>
       <Chip
         variant={variant}
         label={t('common.undo.otherFood')}
         onPress={() => openLogSheet({ categoryId: entry.categoryId, date: entry.date, entryId: entry.id })}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing[2] },
+  // The foods scroll, and the last chip stays in view.
+  foods: { flexShrink: 1, marginEnd: 0 },
+});

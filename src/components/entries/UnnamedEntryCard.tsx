@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ChipGroup, spacing, Text } from '../../design-system';
+import { Card, spacing, Text } from '../../design-system';
 import { findCategory } from '../../domain/categories';
 import { findIndexedEntry } from '../../domain/entries';
 import type { Category, Entry } from '../../domain/types';
@@ -29,13 +29,11 @@ function EntryNamingCard({ entry, category }: { entry: Entry; category: Category
           </Text>
         </View>
       </View>
-      <ChipGroup layout="scroll">
-        <FrequentFoodChips
-          category={category}
-          entry={entry}
-          onSelectFood={(foodId) => updateEntry(entry, { foodId })}
-        />
-      </ChipGroup>
+      <FrequentFoodChips
+        category={category}
+        entry={entry}
+        onSelectFood={(foodId) => updateEntry(entry, { foodId })}
+      />
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion } from '../tokens/primitives';
 import type { Action } from './action';
 import { Button } from './Button';
-import { ChipGroup } from './ChipGroup';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -16,7 +15,7 @@ interface SnackbarProps extends ViewProps {
   /** What a screen reader speaks when it changes. Defaults to `message` if that is a string. */
   announcement?: string;
   action?: Action;
-  /** Chips with `variant="snackbar"`, shown in a line that scrolls sideways. */
+  /** Shown under the message, such as a line of chips with `variant="snackbar"`. */
   children?: ReactNode;
 }
 
@@ -36,11 +35,7 @@ export function Snackbar({ message, announcement, action, children, style, ...vi
         </Text>
         {action && <Button variant="text" labelColor="snackbarAction" style={styles.action} {...action} />}
       </View>
-      {!!children && (
-        <ChipGroup layout="scroll" style={styles.chips}>
-          {children}
-        </ChipGroup>
-      )}
+      {!!children && <View style={styles.chips}>{children}</View>}
     </Animated.View>
   );
 }

@@ -1,0 +1,131 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createEntry } from '../../../test/fakes/records';
+import { readStoredData, readStoredEntries } from '../../../test/fakes/storedDiary';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+import { getAddButton, getButton, longPressAddButton, queryButton } from '../../../test/screenActions';
+
+async function openSheet(options) {
+  const app = await renderApp(options);
+  await longPressAddButton();
+  return app;
+}
+
+async function searchFor(query) {
+  await fireEvent.changeText(screen.getByRole('searchbox'), query);
+}
+
+const getRadio = (name) => screen.getByRole('radio', { name });
+
+it('opens on a long press without logging', async () => {
+  const { getPathname, storage } = await openSheet();
+
+  expect(getPathname()).toBe('/log');
+  expect(readStoredEntries(storage)).toEqual([]);
+});
+
+it('opens by an accessibility action', async () => {
+  const { getPathname } = await renderApp();
+
+  await fireEvent(getAddButton(), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+
+  expect(getPathname()).toBe('/log');
+});
+
+it('adds the chosen food, amount and meal', async () => {
+  const { user, storage } = await openSheet();
+
+  await user.press(getButton('Broccoli'));
+  await user.press(getButton('Half a serving more'));
+  await user.press(getRadio('Lunch'));
+  await user.press(getButton('Add'));
+
+  expect(readStoredEntries(storage)).toMatchObject([{ foodId: 'broccoli', servings: 1.5, meal: 'lunch' }]);
+});
+
+it('previews the resulting count', async () => {
+  const { user } = await openSheet({ entries: [createEntry({ servings: 2 })] });
+
+  await user.press(getButton('Half a serving more'));
+
+  expect(screen.getByText('Makes 3.5 / 3')).toBeOnTheScreen();
+});
+
+it('says what one serving of the chosen food is', async () => {
+  const { user } = await openSheet({ locale: 'en-GB' });
+
+  await user.press(getButton('Broccoli'));
+
+  expect(screen.getByText('1 serving = ½ cup chopped, cooked (78 g)')).toBeOnTheScreen();
+});
+
+it('stores no entry when it is dismissed', async () => {
+  const { user, storage } = await openSheet();
+  await user.press(getButton('Broccoli'));
+  await user.press(getButton('Half a serving more'));
+  await user.press(getButton('Half a serving more'));
+
+  await user.press(getButton('Close'));
+
+  expect(readStoredEntries(storage)).toEqual([]);
+});
+
+it('stays on a past day when a food is created and added', async () => {
+  const { user, storage } = await renderApp();
+  await user.press(getButton(/^Tuesday, January 12/));
+  await longPressAddButton();
+
+  await searchFor('  Huauzontle ');
+  await user.press(getButton('Add “Huauzontle”'));
+  await user.press(getButton('Add'));
+
+  const [food] = readStoredData(storage, 'gajo/foods').customFoods;
+  expect(readStoredEntries(storage)).toMatchObject([{ date: '2027-01-12', foodId: food.id }]);
+  expect(screen.getByRole('heading', { name: 'Tuesday, January 12' })).toBeOnTheScreen();
+});
+
+it('saves to the date that it shows after midnight', async () => {
+  const { user, storage, clock } = await openSheet();
+  clock.setTime('2027-01-15T00:01:00Z');
+  await advanceTime(60_000);
+
+  await user.press(getButton('Add'));
+
+  expect(readStoredEntries(storage)).toMatchObject([{ date: '2027-01-14' }]);
+});
+
+it('does not offer to create a duplicate food', async () => {
+  await openSheet();
+
+  await searchFor(' BRÓCOLI ');
+
+  expect(getRadio('Broccoli')).toBeOnTheScreen();
+  expect(queryButton(/^Add “/)).toBeNull();
+});
+
+it('offers to restore a hidden food instead of creating it', async () => {
+  const { user, storage } = await openSheet({ builtInOverrides: { broccoli: { archived: true } } });
+
+  await searchFor('broccoli');
+  await user.press(getButton('Use “Broccoli” again'));
+
+  expect(readStoredData(storage, 'gajo/foods').builtInOverrides.broccoli.archived).toBe(false);
+});
+
+it('explains a food name that is too long', async () => {
+  await openSheet();
+
+  await searchFor('x'.repeat(41));
+
+  expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
+});
+
+it('logs a search result of another category in that category', async () => {
+  const { user, storage } = await openSheet();
+
+  await searchFor('potato');
+  await user.press(getRadio('Potato'));
+  await user.press(getButton('Add'));
+
+  expect(readStoredEntries(storage)).toMatchObject([{ categoryId: 'carbohydrates', foodId: 'potato' }]);
+});

@@ -1,0 +1,27 @@
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { advanceTime } from './renderApp';
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
+
+export function getAddButton(name = 'Vegetables') {
+  return getButton(`Add one serving of ${name}`);
+}
+
+export async function longPressAddButton(name = 'Vegetables') {
+  await act(() => fireGestureHandler(getByGestureTestId(`Add one serving of ${name}`)));
+  await advanceTime();
+}
+
+export async function swipeEntry(entry, translationX = -200) {
+  const events = [{ translationX: 0 }, { translationX: translationX / 2 }, { translationX }];
+  await act(() => fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), events));
+  await advanceTime();
+}
