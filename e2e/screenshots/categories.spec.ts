@@ -69,3 +69,27 @@ captureScreen('presets-applied', {
     await page.getByRole('button').last().click();
   },
 });
+
+captureScreen('category-reset', {
+  url: '/categories',
+  async prepare(page, t) {
+    await pressButton(page, t('common.categoryNames.fruits'));
+    await pressButton(page, t('categories.target.increment'));
+    await pressButton(page, t('common.save'));
+    await pressButton(page, t('common.categoryNames.fruits'));
+    await pressButton(page, t('categories.editor.reset'));
+  },
+});
+
+captureScreen('category-deletion-failed', {
+  url: '/categories',
+  scenario: 'failing-writes',
+  async prepare(page, t) {
+    page.on('dialog', (dialog) => dialog.accept());
+    await pressButton(page, t('categories.editor.newTitle'));
+    await fillField(page, t('categories.editor.name'), 'Seeds');
+    await pressButton(page, t('common.save'));
+    await pressButton(page, 'Seeds');
+    await pressButton(page, t('categories.editor.delete'));
+  },
+});

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getPresetText, presets, type PresetId } from '../../content/presets';
-import { Button, Callout, ListGroup, RadioRow } from '../../design-system';
+import { Button, Card, ListGroup, RadioRow, spacing, Text } from '../../design-system';
 import { compareTargets, findCurrentPreset, type TargetComparison } from '../../domain/presetComparison';
-import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
+import { useDiaryState, useDiaryStore } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
 import { TargetComparisonRow } from './TargetComparisonRow';
 import { UndoPage } from './UndoPage';
@@ -32,7 +32,7 @@ export function PresetsScreen() {
   const { t } = useTranslation();
   const { language } = useLocale();
   const categories = useDiaryState((state) => state.categories);
-  const { applyPreset } = useDiaryActions();
+  const store = useDiaryStore();
   const currentPresetId = findCurrentPreset(categories, presets)?.id;
   const [selectedId, setSelectedId] = useState<PresetId>(currentPresetId ?? 'balanced');
   const selectedPreset = presets.find(({ id }) => id === selectedId);
@@ -40,6 +40,14 @@ export function PresetsScreen() {
   const comparisons = selectedPreset ? compareTargets(categories, selectedPreset.targets) : [];
   const changes = comparisons.filter(({ isChanged }) => isChanged);
   const isInUse = selectedId === currentPresetId;
+
+  /** Reads the store, because a second tap can arrive before the button is disabled. */
+  function applySelectedPreset(): void {
+    const state = store.getState();
+    if (selectedPreset && selectedPreset !== findCurrentPreset(state.categories, presets)) {
+      state.applyPreset(selectedPreset);
+    }
+  }
 
   return (
     <UndoPage
@@ -51,7 +59,7 @@ export function PresetsScreen() {
             name: selectedText.name,
           })}
           disabled={isInUse}
-          onPress={() => selectedPreset && applyPreset(selectedPreset)}
+          onPress={applySelectedPreset}
         />
       }
     >
@@ -76,7 +84,14 @@ export function PresetsScreen() {
         footer={t('categories.presets.scope')}
         comparisons={changes}
       />
-      <Callout icon="book-open" title={t('categories.presets.basis')} message={selectedText.basis} />
+      <Card style={styles.basis}>
+        <Text role="heading" variant="bodyStrong">
+          {t('categories.presets.basis')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {selectedText.basis}
+        </Text>
+      </Card>
       <ComparisonGroup
         title={t(isInUse ? 'categories.presets.current' : 'categories.presets.unchanged')}
         comparisons={comparisons.filter(({ isChanged }) => !isChanged)}
@@ -84,3 +99,5 @@ export function PresetsScreen() {
     </UndoPage>
   );
 }
+
+const styles = StyleSheet.create({ basis: { gap: spacing[1] } });

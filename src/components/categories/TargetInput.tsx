@@ -35,7 +35,8 @@ export function TargetInput({ isInvalid, ...inputProps }: TargetInputProps) {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   field: {
-    minWidth: spacing[12],
+    // Holds "12.5", so that stepping does not resize the field.
+    minWidth: 88,
     maxWidth: '100%',
     borderWidth: 1,
     borderColor: colors.outlineVariant,

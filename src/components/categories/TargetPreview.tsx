@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, Icon, ProgressBar, spacing, Text } from '../../design-system';
+import { Divider, Icon, spacing, Text } from '../../design-system';
 import type { CategoryFields } from '../../domain/categories';
 import { getCategoryProgress } from '../../domain/dayProgress';
 import { getPendingTargetVersion, isCategoryVisible, updateTargetHistory } from '../../domain/targets';
 import type { Category } from '../../domain/types';
 import { useDiary } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
+import { CategoryProgressBar } from '../common/CategoryProgressBar';
 import { useProgressText } from '../common/useProgressText';
 
 function TargetNote({ text }: { text: string }) {
@@ -59,7 +60,7 @@ export function TargetPreview({ category, fields }: { category: Category; fields
             </Text>
           </Text>
         </View>
-        {progress.target > 0 && <ProgressBar progress={progress.fillRatio} color={fields.color} />}
+        <CategoryProgressBar progress={progress} />
       </View>
       {startDate && (
         <TargetNote

@@ -102,8 +102,15 @@ export function TargetSection({
 const styles = StyleSheet.create({
   section: { gap: spacing[2] },
   card: { gap: spacing[2], paddingVertical: spacing[3] },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing[2] },
-  amount: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing[2] },
+  controls: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing[2] },
+  amount: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing[2],
+    rowGap: spacing[1],
+  },
   // A unit that has less room than this moves under the number.
   unit: { flexGrow: 1, flexBasis: 80 },
 });

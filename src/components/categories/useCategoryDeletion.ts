@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { Category } from '../../domain/types';
 import { useDiaryActions } from '../../providers/DiaryProvider';
@@ -62,6 +63,8 @@ export function useCategoryDeletion(onDeleted: (categoryId: string) => void) {
   }
 
   async function countAndContinue(category: Category): Promise<DeletionState> {
+    // The choices would not fit above the keyboard on a small phone.
+    Keyboard.dismiss();
     setState({ status: 'busy' });
     const contents = await countCategoryContents(category.id).catch(() => null);
     if (!contents) {

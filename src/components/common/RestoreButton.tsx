@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button, spacing } from '../../design-system';
+import { Button, fontScaleCaps, IconButton, spacing } from '../../design-system';
 
 interface RestoreButtonProps {
   /** The name of the category or food. */
@@ -15,8 +15,17 @@ interface RestoreButtonProps {
 export function RestoreButton({ name, status, placement, onPress }: RestoreButtonProps) {
   const { t } = useTranslation();
   const fullLabel = t(`categories.restore.${status}Name`, { name });
+  const icon = status === 'hidden' ? 'eye' : 'archive-restore';
+  const { fontScale } = useWindowDimensions();
 
-  return placement === 'row' ? (
+  if (placement === 'field') {
+    return <Button variant="tonal" size="small" icon={icon} label={fullLabel} onPress={onPress} />;
+  }
+  // At the largest text sizes the row's title needs the width of the label.
+  if (fontScale > fontScaleCaps.control) {
+    return <IconButton variant="tonal" icon={icon} label={fullLabel} onPress={onPress} />;
+  }
+  return (
     <Button
       variant="text"
       size="small"
@@ -25,15 +34,10 @@ export function RestoreButton({ name, status, placement, onPress }: RestoreButto
       onPress={onPress}
       style={styles.rowButton}
     />
-  ) : (
-    <Button
-      variant="tonal"
-      size="small"
-      icon={status === 'hidden' ? 'eye' : 'archive-restore'}
-      label={fullLabel}
-      onPress={onPress}
-    />
   );
 }
 
-const styles = StyleSheet.create({ rowButton: { paddingHorizontal: spacing[2] } });
+const styles = StyleSheet.create({
+  // The negative margin takes over the end padding of the row beside it.
+  rowButton: { marginStart: -spacing[3], paddingHorizontal: spacing[2] },
+});

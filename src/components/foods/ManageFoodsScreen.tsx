@@ -71,7 +71,7 @@ export function ManageFoodsScreen() {
         sections={sections}
         keyExtractor={(food) => food.id}
         renderItem={({ item, index, section }) => (
-          <FoodListRow food={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
+          <FoodListRow food={item} index={index} rowCount={section.data.length} />
         )}
         renderSectionHeader={({ section }) => (
           <SectionTitle style={styles.sectionTitle}>
