@@ -123,6 +123,16 @@ describe('removing a food', () => {
     expect(getState().foodsById.get(food.id).archived).toBe(true);
   });
 
+  it('does not let Undo restore an entry of the deleted food', async () => {
+    const entry = createEntry({ foodId: food.id });
+    const { actions, getState } = await launchStore({ customFoods: [food], entries: [entry] });
+    actions.deleteEntry(entry);
+
+    await actions.removeFood(food.id);
+
+    expect(getState().undoStack).toEqual([]);
+  });
+
   it('archives a built-in food', async () => {
     const { actions } = await launchStore();
 

@@ -1,3 +1,5 @@
+import { deepStrictEqual } from 'node:assert';
+
 import { createDiaryStore } from '../../src/store/createDiaryStore';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -104,10 +106,11 @@ export class Simulation {
     return toDocuments(toContents(this.state));
   }
 
+  /** Asserts with node:assert, which costs less than `expect` in a check that runs at every step. */
   async verify() {
     await this.gate.waitForMicrotasks();
     this.updateTask();
-    expect(this.getActualMemory()).toEqual(this.getExpectedMemory());
+    deepStrictEqual(this.getActualMemory(), this.getExpectedMemory());
 
     // With no call pending and no failure banner, the user is entitled to believe that everything is saved.
     if (this.gate.pendingCalls.length === 0 && !this.state.hasWriteFailed) {
@@ -115,9 +118,7 @@ export class Simulation {
     }
     // The process can be killed at any moment, so storage must be valid at every moment.
     const storedContents = readStoredContents(this.gate.storage);
-    expect({
-      unexpectedDocuments: this.model.listUnexpectedDocuments(storedContents),
-      integrityErrors: listIntegrityErrors(storedContents),
-    }).toEqual({ unexpectedDocuments: [], integrityErrors: [] });
+    deepStrictEqual(this.model.listUnexpectedDocuments(storedContents), []);
+    deepStrictEqual(listIntegrityErrors(storedContents), []);
   }
 }
