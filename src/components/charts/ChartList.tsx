@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Text } from '../../design-system';
+import { findShortestRangeWithEntries, type ChartWeekCount } from '../../domain/chartData';
+import { useDiary, useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
+import type { DiaryState } from '../../store/types';
+import { ScoreChart } from './ScoreChart';
+import { ServingsChart } from './ServingsChart';
+import { VarietyChart } from './VarietyChart';
+
+interface ChartListProps {
+  weekCount: ChartWeekCount;
+  onSelectRange: (weekCount: ChartWeekCount) => void;
+}
+
+/** A month is stored only while it has entries, so an unloaded month counts without being read. */
+function hasStoredEntries({ entriesByMonth, unloadedMonths }: DiaryState): boolean {
+  return [unloadedMonths, ...Object.values(entriesByMonth)].some((record) => Object.keys(record).length > 0);
+}
+
+/** The three charts, or the empty state of the diary or of the range. */
+export function ChartList({ weekCount, onSelectRange }: ChartListProps) {
+  const { t } = useTranslation();
+  const { selectCurrentDate } = useDiaryActions();
+  const diary = useDiary();
+  const hasEntries = useDiaryState(hasStoredEntries);
+  const shortestWeekCount = useMemo(() => findShortestRangeWithEntries(diary), [diary]);
+
+  const openTodayAction = {
+    label: t('common.goToToday'),
+    onPress() {
+      selectCurrentDate();
+      router.navigate('/');
+    },
+  };
+
+  if (!hasEntries) {
+    return <EmptyState title={t('charts.empty')} action={openTodayAction} />;
+  }
+
+  if (!shortestWeekCount || shortestWeekCount > weekCount) {
+    const selectRangeAction = shortestWeekCount && {
+      label: t(`charts.showRange.${shortestWeekCount}`),
+      onPress: () => onSelectRange(shortestWeekCount),
+    };
+    return (
+      <EmptyState
+        title={t('charts.emptyRange.title')}
+        body={t('charts.emptyRange.body')}
+        action={selectRangeAction ?? openTodayAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ServingsChart weekCount={weekCount} />
+      <VarietyChart weekCount={weekCount} />
+      <ScoreChart weekCount={weekCount} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('charts.hint')}
+      </Text>
+    </>
+  );
+}

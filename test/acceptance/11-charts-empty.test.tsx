@@ -1,0 +1,11 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../renderApp';
+
+it('shows the empty-state message on Charts when no entries exist', async () => {
+  const { user } = await renderApp();
+
+  await user.press(screen.getByRole('tab', { name: 'Charts' }));
+
+  expect(screen.getByText('Log a few portions to see charts.')).toBeOnTheScreen();
+});
