@@ -1,13 +1,14 @@
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 
-/** The factory of `jest.mock('expo-notifications')`: the library's own enums, and a mock of each function in use. */
+/**
+ * The factory of `jest.mock('expo-notifications')`. The enum values are copied from the library,
+ * which cannot be imported under the Android preset: it has no mock of the channel module.
+ */
 export function createExpoNotificationsMock() {
-  const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes } =
-    jest.requireActual('expo-notifications');
   return {
-    AndroidImportance,
-    PermissionStatus,
-    SchedulableTriggerInputTypes,
+    AndroidImportance: { NONE: 2, HIGH: 6 },
+    PermissionStatus: { GRANTED: 'granted', UNDETERMINED: 'undetermined' },
+    SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
     getPermissionsAsync: jest.fn(async () => GRANTED),
     requestPermissionsAsync: jest.fn(async () => GRANTED),
     getExactAlarmPermissionsAsync: jest.fn(async () => GRANTED),

@@ -63,6 +63,11 @@ export function haveEqualFields(first: ReminderFields, second: ReminderFields): 
   return JSON.stringify(normalizeFields(first)) === JSON.stringify(normalizeFields(second));
 }
 
+/** The id keeps reminders with the same time in one order. */
+function getSortKey({ time, id }: Reminder): string {
+  return `${time} ${id}`;
+}
+
 /** Replaces the fields of reminder `id`, or adds it. The result is ordered by time. */
 export function upsertReminder(
   reminders: readonly Reminder[],
@@ -84,16 +89,11 @@ export function upsertReminder(
   const updatedReminders = existingReminder
     ? reminders.map((reminder) => (reminder.id === id ? savedReminder : reminder))
     : [...reminders, savedReminder];
-  return updatedReminders.sort((first, second) => getMinuteOfDay(first.time) - getMinuteOfDay(second.time));
+  return updatedReminders.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
 export function parseTime(time: string): { hour: number; minute: number } {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
-}
-
-function getMinuteOfDay(time: string): number {
-  const { hour, minute } = parseTime(time);
-  return hour * 60 + minute;
 }
 
 export function toggleWeekday(weekdays: readonly number[], toggledWeekday: number): number[] {

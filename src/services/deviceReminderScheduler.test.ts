@@ -1,4 +1,17 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createReminder } from '../../test/fakes/reminderRecords';
@@ -9,10 +22,10 @@ jest.mock('expo-notifications', () => require('../../test/expoNotifications').cr
 const TEXTS = { title: 'After lunch', body: 'Tap to open.', channelName: 'Recordatorios' };
 const FRESH_ANDROID_RESPONSE = { status: 'denied', granted: false, canAskAgain: true };
 const isAndroid = Platform.OS === 'android';
-const [[notificationHandler]] = Notifications.setNotificationHandler.mock.calls;
+const [[notificationHandler]] = setNotificationHandler.mock.calls;
 
 function getRequests() {
-  return Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+  return scheduleNotificationAsync.mock.calls.map(([request]) => request);
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -57,54 +70,50 @@ describe('schedule', () => {
   });
 
   it('cancels the earlier weekdays when a later one fails', async () => {
-    Notifications.scheduleNotificationAsync
-      .mockResolvedValueOnce('lunch:1')
-      .mockRejectedValueOnce(new Error('refused'));
+    scheduleNotificationAsync.mockResolvedValueOnce('lunch:1').mockRejectedValueOnce(new Error('refused'));
 
     await expect(scheduler.schedule(createReminder({ id: 'lunch' }), TEXTS)).rejects.toThrow('refused');
 
-    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('lunch:1');
+    expect(cancelScheduledNotificationAsync).toHaveBeenCalledWith('lunch:1');
   });
 
   it('names the channel on Android only', async () => {
     await scheduler.schedule(createReminder(), TEXTS);
 
-    const channel = { name: 'Recordatorios', importance: Notifications.AndroidImportance.HIGH };
-    expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
-      isAndroid ? [['reminders', channel]] : [],
-    );
+    const channel = { name: 'Recordatorios', importance: AndroidImportance.HIGH };
+    expect(setNotificationChannelAsync.mock.calls).toEqual(isAndroid ? [['reminders', channel]] : []);
   });
 });
 
 describe('requestPermission', () => {
   it('prompts on a fresh install that reports denied with canAskAgain', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValueOnce(FRESH_ANDROID_RESPONSE);
+    getPermissionsAsync.mockResolvedValueOnce(FRESH_ANDROID_RESPONSE);
 
     expect(await scheduler.requestPermission('Reminders')).toBe('granted');
-    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledWith({
+    expect(requestPermissionsAsync).toHaveBeenCalledWith({
       ios: { allowAlert: true, allowSound: true },
     });
   });
 
   it('has created the Android channel when it prompts', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValueOnce(FRESH_ANDROID_RESPONSE);
+    getPermissionsAsync.mockResolvedValueOnce(FRESH_ANDROID_RESPONSE);
 
     await scheduler.requestPermission('Reminders');
 
-    const [promptOrder] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
-    const channelOrders = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
+    const [promptOrder] = requestPermissionsAsync.mock.invocationCallOrder;
+    const channelOrders = setNotificationChannelAsync.mock.invocationCallOrder;
     expect(channelOrders.filter((order) => order < promptOrder)).toHaveLength(isAndroid ? 1 : 0);
   });
 
   it('does not prompt when the permission is granted', async () => {
     await scheduler.requestPermission('Reminders');
 
-    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it.each(['denied', 'undetermined'])('treats the answer %s as denied', async (status) => {
-    Notifications.getPermissionsAsync.mockResolvedValueOnce(FRESH_ANDROID_RESPONSE);
-    Notifications.requestPermissionsAsync.mockResolvedValueOnce({ status, granted: false });
+    getPermissionsAsync.mockResolvedValueOnce(FRESH_ANDROID_RESPONSE);
+    requestPermissionsAsync.mockResolvedValueOnce({ status, granted: false });
 
     expect(await scheduler.requestPermission('Reminders')).toBe('denied');
   });
@@ -116,14 +125,14 @@ describe('getPermissionStatus', () => {
     [{ status: 'granted', granted: true }, 'granted'],
     [{ status: 'denied', granted: true }, 'denied'],
   ])('maps %j to %s', async (response, expectedStatus) => {
-    Notifications.getPermissionsAsync.mockResolvedValueOnce(response);
+    getPermissionsAsync.mockResolvedValueOnce(response);
 
     expect(await scheduler.getPermissionStatus()).toBe(expectedStatus);
   });
 
   it('treats a blocked channel as denied on Android only', async () => {
-    Notifications.getNotificationChannelAsync.mockResolvedValueOnce({
-      importance: Notifications.AndroidImportance.NONE,
+    getNotificationChannelAsync.mockResolvedValueOnce({
+      importance: AndroidImportance.NONE,
     });
 
     expect(await scheduler.getPermissionStatus()).toBe(isAndroid ? 'denied' : 'granted');
@@ -135,7 +144,7 @@ it.each([
   [{ granted: false, canAskAgain: true }, 'denied'],
   [{ granted: false, canAskAgain: false }, 'unavailable'],
 ])('maps the exact-alarm response %j to %s on Android only', async (response, expectedStatus) => {
-  Notifications.getExactAlarmPermissionsAsync.mockResolvedValue(response);
+  getExactAlarmPermissionsAsync.mockResolvedValue(response);
 
   expect(await scheduler.getExactAlarmStatus()).toBe(isAndroid ? expectedStatus : 'unavailable');
 });
@@ -152,19 +161,19 @@ it.each([
 
 describe('addResponseListener', () => {
   it('reports and clears the tap that launched the app', () => {
-    Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: {} });
+    getLastNotificationResponse.mockReturnValueOnce({ notification: {} });
     const listener = jest.fn();
 
     scheduler.addResponseListener(listener);
 
     expect(listener).toHaveBeenCalledTimes(1);
-    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+    expect(clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 
   it('reports a later tap', () => {
     const listener = jest.fn();
     scheduler.addResponseListener(listener);
-    const [[emitResponse]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+    const [[emitResponse]] = addNotificationResponseReceivedListener.mock.calls;
 
     emitResponse({ notification: {} });
 

@@ -1,4 +1,24 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  PermissionStatus as SystemPermissionStatus,
+  requestExactAlarmPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationBehavior,
+  type NotificationPermissionsStatus,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { DAYS_PER_WEEK } from '../domain/dates';
@@ -8,7 +28,7 @@ import type { ReminderScheduler } from './types';
 
 const CHANNEL_ID = 'reminders';
 
-const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+const FOREGROUND_BEHAVIOR: NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
   // Android shows no banner for a silent notification.
@@ -24,44 +44,39 @@ function toTriggerWeekday(weekday: number): number {
 /** Creates the Android channel, or renames it. */
 async function saveChannel(name: string): Promise<void> {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name,
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
     });
   }
 }
 
 async function isChannelBlocked(): Promise<boolean> {
-  const channel =
-    Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL_ID) : null;
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  const channel = Platform.OS === 'android' ? await getNotificationChannelAsync(CHANNEL_ID) : null;
+  return channel?.importance === AndroidImportance.NONE;
 }
 
 /** Reads `status`, because on Android `granted` can stay true while the app's notifications are off. */
-async function toPermissionStatus({
-  status,
-}: Notifications.NotificationPermissionsStatus): Promise<PermissionStatus> {
-  if (status === Notifications.PermissionStatus.UNDETERMINED) {
+async function toPermissionStatus({ status }: NotificationPermissionsStatus): Promise<PermissionStatus> {
+  if (status === SystemPermissionStatus.UNDETERMINED) {
     return 'unknown';
   }
-  return status === Notifications.PermissionStatus.GRANTED && !(await isChannelBlocked())
-    ? 'granted'
-    : 'denied';
+  return status === SystemPermissionStatus.GRANTED && !(await isChannelBlocked()) ? 'granted' : 'denied';
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  return toPermissionStatus(await Notifications.getPermissionsAsync());
+  return toPermissionStatus(await getPermissionsAsync());
 }
 
 async function cancel(notificationIds: readonly string[]): Promise<void> {
-  await Promise.all(notificationIds.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+  await Promise.all(notificationIds.map((id) => cancelScheduledNotificationAsync(id)));
 }
 
 export const deviceReminderScheduler: ReminderScheduler = {
   getPermissionStatus,
   cancel,
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
-  dismissDeliveredNotifications: () => Notifications.dismissAllNotificationsAsync(),
+  cancelAll: () => cancelAllScheduledNotificationsAsync(),
+  dismissDeliveredNotifications: () => dismissAllNotificationsAsync(),
 
   async requestPermission(channelName) {
     // Android 13 shows no prompt until a channel exists.
@@ -69,7 +84,7 @@ export const deviceReminderScheduler: ReminderScheduler = {
     if ((await getPermissionStatus()) === 'granted') {
       return 'granted';
     }
-    const response = await Notifications.requestPermissionsAsync({
+    const response = await requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });
     return (await toPermissionStatus(response)) === 'granted' ? 'granted' : 'denied';
@@ -80,11 +95,11 @@ export const deviceReminderScheduler: ReminderScheduler = {
     await saveChannel(channelName);
     try {
       for (const weekday of weekdays) {
-        await Notifications.scheduleNotificationAsync({
+        await scheduleNotificationAsync({
           identifier: getNotificationId(id, weekday),
           content: { title, body, sound: true },
           trigger: {
-            type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
+            type: SchedulableTriggerInputTypes.WEEKLY,
             channelId: CHANNEL_ID,
             weekday: toTriggerWeekday(weekday),
             ...parseTime(time),
@@ -101,11 +116,11 @@ export const deviceReminderScheduler: ReminderScheduler = {
   addResponseListener(listener) {
     function handleResponse(): void {
       // The last response is kept until it is cleared, and would reach the next listener again.
-      Notifications.clearLastNotificationResponse();
+      clearLastNotificationResponse();
       listener();
     }
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    if (Notifications.getLastNotificationResponse()) {
+    const subscription = addNotificationResponseReceivedListener(handleResponse);
+    if (getLastNotificationResponse()) {
       handleResponse();
     }
     return () => subscription.remove();
@@ -115,7 +130,7 @@ export const deviceReminderScheduler: ReminderScheduler = {
     if (Platform.OS !== 'android') {
       return 'unavailable';
     }
-    const { granted, canAskAgain } = await Notifications.getExactAlarmPermissionsAsync();
+    const { granted, canAskAgain } = await getExactAlarmPermissionsAsync();
     if (granted) {
       return 'granted';
     }
@@ -123,9 +138,9 @@ export const deviceReminderScheduler: ReminderScheduler = {
   },
 
   async requestExactAlarmPermission() {
-    await Notifications.requestExactAlarmPermissionsAsync();
+    await requestExactAlarmPermissionsAsync();
   },
 };
 
 // A reminder that is due while the app is open is shown too.
-Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });

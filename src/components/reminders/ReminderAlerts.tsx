@@ -21,6 +21,7 @@ export function ReminderAlerts() {
       {isBlocked && (
         <Callout
           tone="error"
+          scaleRole="control"
           icon="bell-off"
           message={t('reminders.permissionDenied')}
           action={{ label: t('reminders.openSystemSettings'), onPress: () => void openSystemSettings() }}
@@ -30,6 +31,7 @@ export function ReminderAlerts() {
       {failure && (
         <Callout
           tone="error"
+          scaleRole="control"
           message={t(`reminders.failures.${failure}`)}
           action={failure === 'update' ? retryAction : undefined}
         />

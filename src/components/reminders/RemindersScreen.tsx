@@ -28,18 +28,23 @@ export function RemindersScreen() {
     );
   }
 
-  const footer = canAddReminder(reminders) ? (
-    <Button icon="plus" {...addAction} />
-  ) : (
-    <Text variant="caption" color="textSecondary" scaleRole="control" align="center">
-      {t('reminders.limit.footer', { max: MAX_REMINDER_COUNT })}
-    </Text>
+  // In the footer, an alert is visible at any scroll position and moves no switch when it appears.
+  const footer = (
+    <>
+      <ReminderAlerts />
+      {canAddReminder(reminders) ? (
+        <Button icon="plus" {...addAction} />
+      ) : (
+        <Text variant="caption" color="textSecondary" scaleRole="control" align="center">
+          {t('reminders.limit.footer', { max: MAX_REMINDER_COUNT })}
+        </Text>
+      )}
+    </>
   );
   const countText = t('reminders.count', { used: reminders.length, max: MAX_REMINDER_COUNT });
 
   return (
     <ScrollScreen header={<BackHeader title={t('reminders.title')} subtitle={countText} />} footer={footer}>
-      <ReminderAlerts />
       {reminders.map((reminder) => (
         <ReminderCard key={reminder.id} reminder={reminder} />
       ))}

@@ -19,7 +19,12 @@ export function AppearanceSection() {
         onChange={(theme) => updateSettings({ theme })}
         style={styles.themeControl}
       />
-      <ListRow icon="languages" title={t('settings.language')} value={t('settings.currentLanguage')} />
+      <ListRow
+        icon="languages"
+        title={t('settings.language')}
+        subtitle={t('settings.languageSource')}
+        value={t('settings.currentLanguage')}
+      />
     </ListGroup>
   );
 }

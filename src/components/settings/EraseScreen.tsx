@@ -77,6 +77,7 @@ export function EraseScreen() {
       <TextField
         label={t('settings.erase.prompt', { word })}
         value={typedText}
+        placeholder={word}
         error={showsMismatch ? t('settings.erase.mismatch', { word }) : undefined}
         autoCapitalize="characters"
         autoComplete="off"

@@ -31,7 +31,7 @@ describe('Settings', () => {
 
   it.each([
     ['granted', '2 on'],
-    ['denied', 'Notifications are off'],
+    ['denied', 'Not allowed'],
   ])('summarizes the reminders while the permission is %s', async (permissionStatus, expectedText) => {
     const reminders = [createReminder(), createReminder(), createReminder({ enabled: false })];
     const reminderScheduler = createFakeReminderScheduler({ permissionStatus });
@@ -54,7 +54,7 @@ describe('Settings', () => {
   it('shows the language of the phone', async () => {
     await renderApp({ url: '/settings', locale: 'es-MX' });
 
-    expect(screen.getByText('Español, de tu teléfono')).toBeOnTheScreen();
+    expect(screen.getByText('Español')).toBeOnTheScreen();
   });
 
   it('shows the version of the app config', async () => {

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLegalDocument, LEGAL_DOCUMENT_IDS } from '../../content/legal';
+import { getLegalDocument, type LegalDocumentId } from '../../content/legal';
 import { BrandMark, LargeTitle, ListGroup, ListRow, ScrollScreen, spacing, Text } from '../../design-system';
 import { useLocale } from '../../providers/LocaleProvider';
 import { LEGAL_DOCUMENT_ICONS } from '../legal/LegalScreen';
 import { AppearanceSection } from './AppearanceSection';
 import { DiarySection } from './DiarySection';
+
+const LEGAL_ROW_ORDER: LegalDocumentId[] = ['medical-notice', 'privacy', 'terms'];
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function SettingsScreen() {
       <DiarySection />
       <AppearanceSection />
       <ListGroup title={t('settings.about')}>
-        {LEGAL_DOCUMENT_IDS.map((documentId) => (
+        {LEGAL_ROW_ORDER.map((documentId) => (
           <ListRow
             key={documentId}
             icon={LEGAL_DOCUMENT_ICONS[documentId]}
