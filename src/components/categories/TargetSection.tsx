@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     rowGap: spacing[1],
   },
   // A unit that has less room than this moves under the number.
-  unit: { flexGrow: 1, flexBasis: 80 },
+  unit: { flexGrow: 1, flexBasis: 88 },
 });
