@@ -1,0 +1,1 @@
+export { DishDetailScreen as default } from '../../../../components/guide/reference/DishDetailScreen';

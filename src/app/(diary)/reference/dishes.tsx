@@ -1,0 +1,1 @@
+export { DishListScreen as default } from '../../../components/guide/reference/DishListScreen';
