@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { findCategory } from '../../domain/categories';
 import { useDiaryState } from '../../providers/DiaryProvider';
