@@ -36,6 +36,10 @@ module.exports = defineConfig([
           allowTypeImports: true,
           message: 'Import by subpath; the package root adds every export to the bundle.',
         })),
+        ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+          name,
+          message: 'Import zod/v3; the version 4 entry points add about 600 kB of bytecode, mostly locales.',
+        })),
       ],
     },
   },

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { findCategory } from '../domain/categories';
 import { getYearMonth } from '../domain/dates';
@@ -30,7 +30,7 @@ import {
  */
 export type DataParser<Data> = (input: unknown, onInvalid: () => void) => Data;
 
-function parseValue<Value>(schema: z.ZodMiniType<Value>, input: unknown, onInvalid: () => void) {
+function parseValue<Value>(schema: z.ZodType<Value>, input: unknown, onInvalid: () => void) {
   const result = schema.safeParse(input);
   if (!result.success) {
     onInvalid();
@@ -40,7 +40,7 @@ function parseValue<Value>(schema: z.ZodMiniType<Value>, input: unknown, onInval
 
 /** Keeps the items that match `schema`, and of several with one id the first. */
 function parseRecords<Item extends { id: string }>(
-  schema: z.ZodMiniType<Item>,
+  schema: z.ZodType<Item>,
   input: unknown,
   onInvalid: () => void,
 ): Item[] {

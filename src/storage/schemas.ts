@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isValidServings } from '../domain/entries';
 import { isValidTarget } from '../domain/targets';
@@ -15,13 +15,15 @@ import {
   type Reminder,
 } from '../domain/types';
 
-const idSchema = z.string().check(z.minLength(1));
+const idSchema = z.string().min(1);
+// `datetime()` compiles its pattern again for every value.
+const timestampSchema = z.string().regex(z.datetimeRegex({}));
 const optionalTextSchema = z.nullable(z.string());
 const builtInKeySchema = z.nullable(z.enum(BUILT_IN_CATEGORY_IDS));
-const targetShape = { period: z.enum(PERIODS), target: z.number().check(z.refine(isValidTarget)) };
-const targetVersionSchema = z.object({ startDate: z.iso.date(), ...targetShape });
+const targetShape = { period: z.enum(PERIODS), target: z.number().refine(isValidTarget) };
+const targetVersionSchema = z.object({ startDate: z.string().date(), ...targetShape });
 
-export const categorySchema: z.ZodMiniType<Category> = z
+export const categorySchema: z.ZodType<Category> = z
   .object({
     id: idSchema,
     nameKey: builtInKeySchema,
@@ -29,19 +31,17 @@ export const categorySchema: z.ZodMiniType<Category> = z
     color: z.string(),
     icon: z.string(),
     ...targetShape,
-    targetHistory: z.tuple([targetVersionSchema], targetVersionSchema),
+    targetHistory: z.array(targetVersionSchema).nonempty(),
     defaultPortionKey: builtInKeySchema,
     defaultPortion: optionalTextSchema,
     builtIn: z.boolean(),
     active: z.boolean(),
     archived: z.boolean(),
-    sortOrder: z.int(),
-    createdAt: z.iso.datetime(),
+    sortOrder: z.number().int(),
+    createdAt: timestampSchema,
   })
-  .check(
-    z.refine(({ customName, nameKey }) => Boolean(customName ?? nameKey)),
-    z.refine(({ id, nameKey, builtIn }) => nameKey === (builtIn ? id : null)),
-  );
+  .refine(({ customName, nameKey }) => Boolean(customName ?? nameKey))
+  .refine(({ id, nameKey, builtIn }) => nameKey === (builtIn ? id : null));
 
 const editableFoodShape = {
   categoryId: idSchema,
@@ -51,30 +51,30 @@ const editableFoodShape = {
   archived: z.boolean(),
 };
 
-export const foodSchema: z.ZodMiniType<Food> = z.object({
+export const foodSchema: z.ZodType<Food> = z.object({
   id: idSchema,
   ...editableFoodShape,
   builtIn: z.boolean(),
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
 });
 
 // Every field is optional, so only a strict object detects a damaged field name.
-export const foodChangesSchema: z.ZodMiniType<FoodChanges> = z.partial(z.strictObject(editableFoodShape));
+export const foodChangesSchema: z.ZodType<FoodChanges> = z.strictObject(editableFoodShape).partial();
 
-export const entrySchema: z.ZodMiniType<Entry> = z.object({
+export const entrySchema: z.ZodType<Entry> = z.object({
   id: idSchema,
   categoryId: idSchema,
   foodId: z.nullable(idSchema),
-  date: z.iso.date(),
-  servings: z.number().check(z.refine(isValidServings)),
+  date: z.string().date(),
+  servings: z.number().refine(isValidServings),
   meal: z.nullable(z.enum(MEALS)),
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
 });
 
-export const reminderSchema: z.ZodMiniType<Reminder> = z.object({
+export const reminderSchema: z.ZodType<Reminder> = z.object({
   id: idSchema,
-  time: z.iso.time({ precision: z.TimePrecision.Minute }),
-  weekdays: z.array(z.int().check(z.gte(1), z.lte(7))).check(z.minLength(1)),
+  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  weekdays: z.array(z.number().int().min(1).max(7)).min(1),
   label: z.string(),
   enabled: z.boolean(),
   notificationIds: z.array(z.string()),
@@ -84,7 +84,7 @@ export const settingsShape = {
   onboardingDone: z.boolean(),
   disclaimerAccepted: z.boolean(),
   theme: z.enum(THEME_PREFERENCES),
-  lastTipIndex: z.int().check(z.gte(-1)),
+  lastTipIndex: z.number().int().min(-1),
   notificationPermission: z.enum(PERMISSION_STATUSES),
   longPressHintShown: z.boolean(),
 };
