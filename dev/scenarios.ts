@@ -77,8 +77,11 @@ const SCENARIOS: Record<string, () => Partial<Services> & Pick<Services, 'storag
   sample: () => ({ storage: createStorage() }),
   'one-category': () => ({
     storage: createStorage({
-      categories: createBuiltInCategories().slice(0, 1),
-      entries: createSampleEntries(),
+      categories: [
+        ...createBuiltInCategories().slice(0, 1),
+        ...createUniformCategories({ active: false }).slice(1),
+      ],
+      entries: createSampleEntries().filter((entry) => entry.categoryId === 'vegetables'),
     }),
   }),
   'many-categories': () => ({ storage: createStorage(createLargeCategoryList()) }),

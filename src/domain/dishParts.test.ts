@@ -18,11 +18,15 @@ function resolvePotatoPart(changes: FoodChanges) {
 }
 
 it('keeps the food, category and servings of an unchanged food', () => {
-  expect(resolvePotatoPart({})).toMatchObject([{ category: { id: 'carbohydrates' }, food: { id: 'potato' }, servings: 1.5 }]);
+  expect(resolvePotatoPart({})).toMatchObject([
+    { category: { id: 'carbohydrates' }, food: { id: 'potato' }, servings: 1.5 },
+  ]);
 });
 
 it('follows a moved food to its category', () => {
-  expect(resolvePotatoPart({ categoryId: 'vegetables' })).toMatchObject([{ category: { id: 'vegetables' }, food: { id: 'potato' } }]);
+  expect(resolvePotatoPart({ categoryId: 'vegetables' })).toMatchObject([
+    { category: { id: 'vegetables' }, food: { id: 'potato' } },
+  ]);
 });
 
 it.each([

@@ -53,7 +53,13 @@ describe('suggestFoods', () => {
 
   it('alternates categories, starting with the one below expected', () => {
     const foods = getSuggestedFoods({ entries: createExampleWeekEntries() });
-    expect(foods.map((food) => food.categoryId)).toEqual(['legumes', 'vegetables', 'legumes', 'vegetables', 'vegetables']);
+    expect(foods.map((food) => food.categoryId)).toEqual([
+      'legumes',
+      'vegetables',
+      'legumes',
+      'vegetables',
+      'vegetables',
+    ]);
   });
 
   it('is unchanged by entries of the current date', () => {

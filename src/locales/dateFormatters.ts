@@ -56,6 +56,9 @@ export function createDateFormatters({ localeTag, uses24hourClock, currentYear }
     /** "Thursday, January 14" */
     formatLongDate: (date: LocalDate) => formatDate(date, { weekday: 'long', day: 'numeric', month: 'long' }),
 
+    /** "Dec 21", without the year, for which an axis has no room. */
+    formatAxisDate: (date: LocalDate) => formatInstant(date, { day: 'numeric', month: 'short' }),
+
     /** Takes 1 for Monday through 7 for Sunday. */
     formatWeekday: (weekday: number, width: 'narrow' | 'short' | 'long') =>
       formatInstant(addCalendarDays(REFERENCE_MONDAY, weekday - 1), { weekday: width }),

@@ -12,9 +12,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 export interface Locale extends DateFormatters, NumberFormatters, DisplayNames {
   language: Language;
-  localeTag: string;
   timeZone: string;
-  uses24hourClock: boolean | null;
 }
 
 const LocaleContext = createContext<Locale | null>(null);
@@ -31,9 +29,7 @@ export function LocaleProvider({ children }: { children: ReactNode }) {
     const localeTag = regionCode ? `${language}-${regionCode}` : language;
     return {
       language,
-      localeTag,
       timeZone,
-      uses24hourClock,
       ...createDateFormatters({ localeTag, uses24hourClock, currentYear }),
       ...createNumberFormatters(i18n.t, {
         decimalSeparator: decimalSeparator ?? '.',

@@ -26,8 +26,7 @@ export function CategoryNameField({ form, inputRef }: CategoryNameFieldProps) {
           status: getCategoryStatus(error.existingCategory),
         }
       : undefined;
-  const emptyMessage =
-    error?.type === 'empty' && form.isRejected ? t('common.foodNameErrors.empty') : undefined;
+  const emptyMessage = error?.type === 'empty' && form.isRejected ? t('common.nameErrors.empty') : undefined;
 
   return (
     <>

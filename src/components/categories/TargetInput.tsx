@@ -1,8 +1,7 @@
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles, Text } from '../../design-system';
-import { BaseTextInput } from '../../design-system/components/BaseTextInput';
+import { BaseTextInput, createThemedStyles, Text } from '../../design-system';
 
 interface TargetInputProps extends Omit<ComponentProps<typeof BaseTextInput>, 'variant'> {
   value: string;

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text, type TextProps } from '../../design-system';
@@ -11,9 +11,6 @@ const MAX_LABELED_COLUMN_COUNT = 4;
 /** Of each three columns the middle one is labeled, which keeps its date inside the plot. */
 const COLUMNS_PER_LABEL = 3;
 
-/** Omits the year, for which an axis has no room. `new Date('YYYY-MM-DD')` is midnight UTC. */
-const AXIS_DATE_OPTIONS = { calendar: 'gregory', timeZone: 'UTC', day: 'numeric', month: 'short' } as const;
-
 export function AxisText(textProps: TextProps) {
   return <Text variant="micro" color="textSecondary" scaleRole="compact" numberOfLines={1} {...textProps} />;
 }
@@ -21,17 +18,12 @@ export function AxisText(textProps: TextProps) {
 /** Returns the label renderer of an axis of `columnCount` weeks, the last of which is the current one. */
 export function useWeekAxisLabel(columnCount: number): (weekStart: LocalDate, index: number) => ReactNode {
   const { t } = useTranslation();
-  const { localeTag } = useLocale();
-  const formatter = useMemo(() => new Intl.DateTimeFormat(localeTag, AXIS_DATE_OPTIONS), [localeTag]);
+  const { formatAxisDate } = useLocale();
 
   return function renderWeekLabel(weekStart, index) {
     if (columnCount > MAX_LABELED_COLUMN_COUNT && index % COLUMNS_PER_LABEL !== 1) {
       return null;
     }
-    return (
-      <AxisText>
-        {index === columnCount - 1 ? t('charts.soFar') : formatter.format(new Date(weekStart))}
-      </AxisText>
-    );
+    return <AxisText>{index === columnCount - 1 ? t('charts.soFar') : formatAxisDate(weekStart)}</AxisText>;
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup, spacing } from '../../design-system';
+import { Chip, HorizontalScroller, spacing } from '../../design-system';
 import type { Category, Entry } from '../../domain/types';
 import { useLocale } from '../../providers/LocaleProvider';
 import { openLogSheet } from './openLogSheet';
@@ -22,7 +22,7 @@ export function FrequentFoodChips({ category, entry, variant, onSelectFood }: Fr
 
   return (
     <View style={styles.line}>
-      <ChipGroup layout="scroll" style={styles.foods}>
+      <HorizontalScroller style={styles.foods}>
         {frequentFoods.map((food) => (
           <Chip
             key={food.id}
@@ -32,7 +32,7 @@ export function FrequentFoodChips({ category, entry, variant, onSelectFood }: Fr
             onPress={() => onSelectFood(food.id === entry.foodId ? null : food.id)}
           />
         ))}
-      </ChipGroup>
+      </HorizontalScroller>
       <Chip
         variant={variant}
         label={t('common.undo.otherFood')}

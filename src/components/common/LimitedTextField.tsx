@@ -21,7 +21,7 @@ export function LimitedTextField({ lengthLimit, hidesCounter, error, ...fieldPro
     <TextField
       enterKeyHint="done"
       counter={hidesCounter && !isTooLong ? undefined : `${length} / ${lengthLimit}`}
-      error={isTooLong ? t('common.foodNameErrors.tooLong', { max: lengthLimit }) : error}
+      error={isTooLong ? t('common.nameErrors.tooLong', { max: lengthLimit }) : error}
       {...fieldProps}
     />
   );

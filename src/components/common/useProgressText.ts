@@ -14,7 +14,7 @@ export interface ProgressText {
   count: string;
   /** "/ 10 this week"; empty for a daily category without a goal. */
   suffix: string;
-  /** "6.5 / 10", or the count alone without a goal. */
+  /** "6.5 / 10" with non-breaking spaces, or the count alone without a goal. */
   fraction: string;
   /** "Proteins, 6.5 of 10 this week" */
   spoken: string;
@@ -39,7 +39,7 @@ export function useProgressText(): (progress: ProgressFields) => ProgressText {
       name,
       count,
       suffix: `${targetText} ${periodText}`.trim(),
-      fraction: `${count} ${targetText}`.trim(),
+      fraction: `${count} ${targetText}`.trim().replaceAll(' ', '\u00a0'),
       spoken: `${name}, ${spokenCount} ${periodText}`.trim(),
     };
   };

@@ -42,9 +42,7 @@ export function CreateFoodRow({ category, name, onSelect }: CreateFoodRowProps) 
     );
   }
   if (nameError.type !== 'duplicate') {
-    return (
-      <FieldError message={t(`common.foodNameErrors.${nameError.type}`, { max: MAX_FOOD_NAME_LENGTH })} />
-    );
+    return <FieldError message={t(`common.nameErrors.${nameError.type}`, { max: MAX_FOOD_NAME_LENGTH })} />;
   }
 
   const { existingFood } = nameError;

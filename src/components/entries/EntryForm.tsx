@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
 
-import { SearchField, SectionTitle, spacing, Text } from '../../design-system';
+import { CardSegment, SearchField, SectionTitle, spacing, Text } from '../../design-system';
 import { findCategory } from '../../domain/categories';
 import { getCategoryProgress } from '../../domain/dayProgress';
 import type { Category, Entry, Food, LocalDate } from '../../domain/types';
@@ -113,14 +113,14 @@ export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
       keyExtractor={(item) => item.id}
       ListHeaderComponent={controls}
       renderItem={({ item, index }) => (
-        <FoodChoiceRow
-          food={item}
-          currentCategoryId={category.id}
-          isSelected={item.id === foodId}
-          isFirst={index === 0}
-          isLast={index === foods.length - 1}
-          onSelect={selectFood}
-        />
+        <CardSegment index={index} rowCount={foods.length}>
+          <FoodChoiceRow
+            food={item}
+            currentCategoryId={category.id}
+            isSelected={item.id === foodId}
+            onSelect={selectFood}
+          />
+        </CardSegment>
       )}
       ListEmptyComponent={
         <Text variant="caption" color="textSecondary" style={styles.emptyText}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, Divider, Icon, PressableSurface, Text } from '../../design-system';
+import { createThemedStyles, Icon, PressableSurface, Text } from '../../design-system';
 import { findCategory } from '../../domain/categories';
 import type { Food } from '../../domain/types';
 import { useDiaryState } from '../../providers/DiaryProvider';
@@ -12,19 +12,10 @@ interface FoodChoiceRowProps {
   /** A food of any other category shows that category in place of its measure. */
   currentCategoryId: string;
   isSelected: boolean;
-  isFirst: boolean;
-  isLast: boolean;
   onSelect: (food: Food) => void;
 }
 
-export function FoodChoiceRow({
-  food,
-  currentCategoryId,
-  isSelected,
-  isFirst,
-  isLast,
-  onSelect,
-}: FoodChoiceRowProps) {
+export function FoodChoiceRow({ food, currentCategoryId, isSelected, onSelect }: FoodChoiceRowProps) {
   const { t } = useTranslation();
   const { getFoodName, getFoodPortion, getCategoryName } = useLocale();
   const styles = useStyles();
@@ -36,38 +27,32 @@ export function FoodChoiceRow({
     : getFoodPortion(food)?.measure;
 
   return (
-    <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
-      {!isFirst && <Divider />}
-      <PressableSurface
-        role="radio"
-        feedback="highlight"
-        aria-label={getFoodName(food)}
-        aria-valuetext={detail}
-        aria-checked={isSelected}
-        onPress={() => onSelect(food)}
-        style={styles.row}
-      >
-        {isSelected && <Icon name="check" size={18} color="primary" />}
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textPrimary'}>
-            {getFoodName(food)}
-          </Text>
-          <Text
-            variant={otherCategory ? 'captionBold' : 'caption'}
-            color={otherCategory ? 'primary' : 'textSecondary'}
-          >
-            {detail}
-          </Text>
-        </View>
-      </PressableSurface>
-    </View>
+    <PressableSurface
+      role="radio"
+      feedback="highlight"
+      aria-label={getFoodName(food)}
+      aria-valuetext={detail}
+      aria-checked={isSelected}
+      onPress={() => onSelect(food)}
+      style={styles.row}
+    >
+      {isSelected && <Icon name="check" size={18} color="primary" />}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textPrimary'}>
+          {getFoodName(food)}
+        </Text>
+        <Text
+          variant={otherCategory ? 'captionBold' : 'caption'}
+          color={otherCategory ? 'primary' : 'textSecondary'}
+        >
+          {detail}
+        </Text>
+      </View>
+    </PressableSurface>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  item: { overflow: 'hidden', backgroundColor: colors.surface },
-  firstItem: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  lastItem: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

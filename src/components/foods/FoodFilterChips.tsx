@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
-import { Chip, ChipGroup, type IconName } from '../../design-system';
+import { Chip, HorizontalScroller, type IconName } from '../../design-system';
 import { useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
 import type { FoodFilter } from './foodSections';
@@ -30,12 +30,12 @@ export function FoodFilterChips({ filter, onChange }: FoodFilterChipsProps) {
   }
 
   return (
-    <ChipGroup layout="scroll" role="radiogroup" aria-label={t('foods.list.filter')}>
+    <HorizontalScroller role="radiogroup" aria-label={t('foods.list.filter')}>
       {renderChip('all', t('foods.list.all'), { type: 'all' })}
       {renderChip('archived', t('foods.list.archived'), { type: 'archived' }, 'eye-off')}
       {categories.map((category) =>
         renderChip(category.id, getCategoryName(category), { type: 'category', categoryId: category.id }),
       )}
-    </ChipGroup>
+    </HorizontalScroller>
   );
 }

@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../design-system';
+import { CardSegment, ListRow } from '../../design-system';
 import { findCategory } from '../../domain/categories';
 import type { Food } from '../../domain/types';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
 import { CategoryBadge } from '../common/CategoryBadge';
 import { RestoreButton } from '../common/RestoreButton';
-import { CardSegment } from '../guide/rows/CardSegment';
 
 interface FoodListRowProps {
   food: Food;

@@ -29,10 +29,10 @@ export function FoodNameField({ form, inputRef }: FoodNameFieldProps) {
     if (duplicate) {
       const messageKey = duplicate.archived
         ? 'foods.errors.archivedDuplicate'
-        : 'common.foodNameErrors.duplicate';
+        : 'common.nameErrors.duplicate';
       return t(messageKey, { name: getFoodName(duplicate) });
     }
-    return error?.type === 'empty' && form.isRejected ? t('common.foodNameErrors.empty') : undefined;
+    return error?.type === 'empty' && form.isRejected ? t('common.nameErrors.empty') : undefined;
   }
 
   return (

@@ -2,11 +2,10 @@ import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { Chip, spacing } from '../../design-system';
+import { Chip, HorizontalScroller, spacing } from '../../design-system';
 import { useDiaryState } from '../../providers/DiaryProvider';
 import { listGuideCategories } from '../../providers/guideRecords';
 import { useLocale } from '../../providers/LocaleProvider';
-import { HorizontalScroller } from './HorizontalScroller';
 
 /** The part of the preceding chips that stays visible beside the selected one. */
 const LEADING_INSET = spacing[10] * 2;

@@ -2,10 +2,9 @@ import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../design-system';
+import { CardSegment, sizes, spacing } from '../../design-system';
 import type { GuideRecord } from '../../providers/guideRecords';
 import { SNACKBAR_CLEARANCE } from '../common/UndoSnackbar';
-import { CardSegment } from './rows/CardSegment';
 import { FoodRow } from './rows/FoodRow';
 import { ReferenceRow } from './rows/ReferenceRow';
 import { useCurrentDateLogging, useCurrentMonthStatus } from './useCurrentDateLogging';

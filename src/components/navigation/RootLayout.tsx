@@ -18,10 +18,10 @@ function RootStack() {
   const isOnboarded = useDiaryState(({ settings }) => settings.onboardingDone && settings.disclaimerAccepted);
   return (
     <Stack screenOptions={useStackOptions()}>
-      <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
+      <Stack.Protected guard={isOnboarded} redirectTo="onboarding">
         <Stack.Screen name="(diary)" />
       </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded} redirectTo="/">
+      <Stack.Protected guard={!isOnboarded} redirectTo="(diary)">
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </Stack>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormScreen, ListGroup, ListRow, SwitchRow, TextField } from '../../design-system';
@@ -32,22 +32,12 @@ export function ReminderForm({ reminderId, initialFields }: ReminderFormProps) {
   const { saveReminder, deleteReminder } = useDiaryActions();
   const [fields, setFields] = useState(initialFields);
   const closeEditor = useDiscardConfirmation(!haveEqualFields(fields, initialFields));
-  const isClosedRef = useRef(false);
   const { name } = useReminderText(initialFields);
   const nextOccurrenceText = useNextOccurrenceText(fields);
   const { hasNoWeekday, isLabelTooLong } = validateReminder(fields);
 
   function updateFields(changes: Partial<ReminderFields>): void {
     setFields((currentFields) => ({ ...currentFields, ...changes }));
-  }
-
-  /** Runs `action` and closes the editor once, however often a button is pressed. */
-  function closeWithAction(action: () => Promise<void>): void {
-    if (!isClosedRef.current) {
-      isClosedRef.current = true;
-      void action();
-      closeEditor();
-    }
   }
 
   async function confirmDeletion(id: string): Promise<void> {
@@ -58,7 +48,7 @@ export function ReminderForm({ reminderId, initialFields }: ReminderFormProps) {
       cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) {
-      closeWithAction(() => deleteReminder(id));
+      closeEditor({ commit: () => void deleteReminder(id) });
     }
   }
 
@@ -71,7 +61,7 @@ export function ReminderForm({ reminderId, initialFields }: ReminderFormProps) {
         <Button
           label={t('common.save')}
           disabled={!isValidReminder(fields)}
-          onPress={() => closeWithAction(() => saveReminder(reminderId ?? createId(), fields))}
+          onPress={() => closeEditor({ commit: () => void saveReminder(reminderId ?? createId(), fields) })}
         />
       }
     >

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { IconButton, PageHeader, PressableSurface, ScrollScreen, spacing, Text } from '../../design-system';
+import { spacing, usePageContentStyle } from '../../design-system';
 import { getWeekRange } from '../../domain/dates';
 import { useLocale } from '../../providers/LocaleProvider';
 import { MonthGate } from '../common/MonthGate';
+import { PeriodHeader } from '../common/PeriodHeader';
 import { useSelectedWeek } from './useSelectedWeek';
 import { WeekOverview } from './WeekOverview';
 
@@ -14,38 +16,27 @@ export function WeekScreen() {
   const { t } = useTranslation();
   const { formatDateRange } = useLocale();
   const { weekStart, isCurrentWeek, shiftWeek, selectCurrentWeek } = useSelectedWeek();
-  const rangeText = formatDateRange(getWeekRange(weekStart));
-
-  const currentWeekButton = (
-    <PressableSurface hitSlop={spacing[4]} onPress={selectCurrentWeek}>
-      <Text variant="captionBold" color="primary" scaleRole="control" align="center">
-        {t('week.backToCurrentWeek')}
-      </Text>
-    </PressableSurface>
-  );
+  const contentStyle = usePageContentStyle(true);
 
   return (
-    <ScrollScreen
-      hasTabBar
-      header={
-        <PageHeader
-          title={isCurrentWeek ? t('week.title') : rangeText}
-          subtitle={isCurrentWeek ? rangeText : currentWeekButton}
-          leadingAction={{ label: t('week.previousWeek'), onPress: () => shiftWeek(-1) }}
-          trailing={
-            <IconButton
-              icon="chevron-right"
-              label={t('week.nextWeek')}
-              disabled={isCurrentWeek}
-              onPress={() => shiftWeek(1)}
-            />
-          }
-        />
-      }
-    >
-      <MonthGate range={getWeekRange(weekStart, LOADED_WEEK_COUNT)}>
-        <WeekOverview weekStart={weekStart} />
-      </MonthGate>
-    </ScrollScreen>
+    <>
+      <PeriodHeader
+        periodText={formatDateRange(getWeekRange(weekStart))}
+        isCurrentPeriod={isCurrentWeek}
+        currentTitle={t('week.title')}
+        previousAction={{ label: t('week.previousWeek'), onPress: () => shiftWeek(-1) }}
+        nextAction={{ label: t('week.nextWeek'), onPress: () => shiftWeek(1) }}
+        returnAction={{ label: t('week.backToCurrentWeek'), onPress: selectCurrentWeek }}
+      />
+      <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+        <MonthGate range={getWeekRange(weekStart, LOADED_WEEK_COUNT)}>
+          <WeekOverview weekStart={weekStart} />
+        </MonthGate>
+      </ScrollView>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing[2] },
+});

@@ -6,6 +6,7 @@ import { getUnscoredReason } from '../../domain/unscoredReason';
 import type { WeekVariety } from '../../domain/variety';
 import type { WeekProgress } from '../../domain/weekProgress';
 import { useLocale } from '../../providers/LocaleProvider';
+import { formatFoodCountChange } from '../common/formatFoodCountChange';
 
 /** The parts of a summary card, in reading order. */
 export interface SummaryText {
@@ -79,18 +80,14 @@ export function useWeekText(progress: WeekProgress) {
     };
   }
 
-  function formatFoodCountChange(change: number): string {
-    const weekKey = isCompleted ? 'completedWeek' : 'currentWeek';
-    return change === 0
-      ? t(`week.variety.${weekKey}.same`)
-      : t(`week.variety.${weekKey}.${change > 0 ? 'more' : 'fewer'}`, { count: Math.abs(change) });
-  }
-
   function getVarietyText({ categoryIdsByFoodId, foodCountChange }: WeekVariety): SummaryText {
     return {
       value: String(categoryIdsByFoodId.size),
       label: t('week.variety.label', { count: categoryIdsByFoodId.size }),
-      note: foodCountChange === null ? undefined : formatFoodCountChange(foodCountChange),
+      note:
+        foodCountChange === null
+          ? undefined
+          : formatFoodCountChange(t, foodCountChange, isCompleted ? 'completedWeek' : 'currentWeek'),
     };
   }
 

@@ -47,7 +47,7 @@ export function RowLayout({
       {leading}
       {icon && <Icon name={icon} color={destructive ? 'error' : 'textSecondary'} />}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={styles.wrapped}>
           <Text variant="bodyStrong" color={destructive ? 'error' : 'textPrimary'}>
             {title}
           </Text>
@@ -57,7 +57,11 @@ export function RowLayout({
             </Text>
           )}
         </View>
-        {value !== undefined && <Text color="textSecondary">{value}</Text>}
+        {value !== undefined && (
+          <Text color="textSecondary" style={styles.wrapped}>
+            {value}
+          </Text>
+        )}
       </View>
       {indicator}
     </>
@@ -108,5 +112,5 @@ const styles = StyleSheet.create({
     columnGap: spacing[3],
     paddingVertical: spacing[0.5],
   },
-  titles: { maxWidth: '100%' },
+  wrapped: { maxWidth: '100%' },
 });

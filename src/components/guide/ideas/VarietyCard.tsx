@@ -8,6 +8,7 @@ import type { WeekVariety } from '../../../domain/variety';
 import { useDiaryState } from '../../../providers/DiaryProvider';
 import { useLocale } from '../../../providers/LocaleProvider';
 import { CategoryBadge } from '../../common/CategoryBadge';
+import { formatFoodCountChange } from '../../common/formatFoodCountChange';
 import { InlineLink } from '../InlineLink';
 import { VarietyStrip, type CategoryFoods } from './VarietyStrip';
 
@@ -56,15 +57,7 @@ export function VarietyCard({
     if (foodCount === 0) {
       return t('guide.variety.empty');
     }
-    if (foodCountChange === null) {
-      return '';
-    }
-    if (foodCountChange === 0) {
-      return t('week.variety.currentWeek.same');
-    }
-    return t(`week.variety.currentWeek.${foodCountChange > 0 ? 'more' : 'fewer'}`, {
-      count: Math.abs(foodCountChange),
-    });
+    return foodCountChange === null ? '' : formatFoodCountChange(t, foodCountChange, 'currentWeek');
   }
 
   return (

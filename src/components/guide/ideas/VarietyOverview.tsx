@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, SectionTitle } from '../../../design-system';
+import { HorizontalScroller, ListGroup, SectionTitle } from '../../../design-system';
 import { getWeekRange } from '../../../domain/dates';
 import type { Category } from '../../../domain/types';
 import { getWeekVariety } from '../../../domain/variety';
@@ -9,7 +9,6 @@ import { useDiary } from '../../../providers/DiaryProvider';
 import { useLocale } from '../../../providers/LocaleProvider';
 import { UnnamedServingsRow } from '../../common/UnnamedServingsRow';
 import { EmptyCategoryCard } from '../EmptyCategoryCard';
-import { HorizontalScroller } from '../HorizontalScroller';
 import { SuggestionCard } from './SuggestionCard';
 import { useFoodSuggestions } from './useFoodSuggestions';
 import { VarietyCard } from './VarietyCard';

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { getDishes } from '../../../content/dishes';
-import { Screen, usePageContentStyle } from '../../../design-system';
+import { CardSegment, Screen, usePageContentStyle } from '../../../design-system';
 import { useLocale } from '../../../providers/LocaleProvider';
 import { BackHeader } from '../../common/BackHeader';
-import { CardSegment } from '../rows/CardSegment';
 import { DishRow } from '../rows/DishRow';
 
 export function DishListScreen() {

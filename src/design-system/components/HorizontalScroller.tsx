@@ -1,16 +1,16 @@
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../design-system';
+import { sizes, spacing } from '../tokens/primitives';
 
-/** A line of items that scrolls sideways and extends over the page margin. */
-export function HorizontalScroller(scrollProps: ComponentProps<typeof ScrollView>) {
+/** A line of items that scrolls sideways and extends over the page margin on both sides. */
+export function HorizontalScroller({ style, ...scrollProps }: ComponentProps<typeof ScrollView>) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, style]}
       contentContainerStyle={styles.content}
       {...scrollProps}
     />
@@ -18,6 +18,6 @@ export function HorizontalScroller(scrollProps: ComponentProps<typeof ScrollView
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -sizes.pageMargin },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.pageMargin },
   content: { gap: spacing[2], paddingHorizontal: sizes.pageMargin },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, Divider } from '../../../design-system';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Divider } from './Divider';
 
 interface CardSegmentProps {
   index: number;
