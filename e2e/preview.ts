@@ -37,9 +37,8 @@ export const previewConfig = {
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npx expo serve dev --port ${PORT}`,
+        command: `npx sirv dev/dist --single --quiet --port ${PORT}`,
         cwd: path.resolve(__dirname, '..'),
         port: PORT,
-        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       },
 };
