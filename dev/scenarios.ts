@@ -1,6 +1,5 @@
 import { CATEGORY_ICON_NAMES, SWATCHES } from '../src/design-system';
-import { BUILT_IN_CATEGORY_IDS, type Category } from '../src/domain/types';
-import type { CategoryFields } from '../src/domain/categories';
+import { type Category } from '../src/domain/types';
 import type { Services } from '../src/services/types';
 import { createDailyEntries } from '../test/fakes/exampleWeek';
 import { createFakeClock } from '../test/fakes/fakeClock';
@@ -10,6 +9,7 @@ import {
   appendCustomCategory,
   createBuiltInCategories,
   createEntry,
+  createUniformCategories,
   CURRENT_DATE,
 } from '../test/fakes/records';
 import { createReminder } from '../test/fakes/reminderRecords';
@@ -40,10 +40,6 @@ function createFailingStorage(pattern: CallPattern) {
   const storage = createStorage();
   storage.failCalls(pattern);
   return storage;
-}
-
-function createUniformCategories(fields: Partial<CategoryFields>): Category[] {
-  return createBuiltInCategories(Object.fromEntries(BUILT_IN_CATEGORY_IDS.map((id) => [id, fields])));
 }
 
 function createLargeCategoryList(): DiaryContents {

@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { advanceTime, renderApp } from './renderApp';
-import { getAddButton } from './screenActions';
+import { getAddButton, getTab } from './screenActions';
 
 const HIDDEN_TABS = ['Week', 'Charts', 'Guide', 'Settings'];
 
@@ -26,7 +25,7 @@ export async function countHiddenTabRenders(options) {
 
   const { user } = await renderApp({ ...options, routes });
   for (const tabName of [...HIDDEN_TABS, 'Today']) {
-    await user.press(screen.getByRole('tab', { name: tabName }));
+    await user.press(getTab(tabName));
     await advanceTime(2_000);
   }
   const visitRenderCount = renderCount;

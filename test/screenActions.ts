@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './renderApp';
@@ -9,6 +10,10 @@ export function getButton(name) {
 
 export function queryButton(name) {
   return screen.queryByRole('button', { name });
+}
+
+export function getTab(name) {
+  return screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 }
 
 export function getAddButton(name = 'Vegetables') {

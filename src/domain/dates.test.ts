@@ -87,3 +87,12 @@ it('names both dates when a date is in the future', () => {
     'date 2027-01-15 is after currentDate 2027-01-14',
   );
 });
+
+it("uses the engine's default zone when it rejects the name of the device's zone", () => {
+  setProcessTimeZone('Asia/Kolkata');
+
+  expect(getLocalDateTime(new Date('2027-01-14T20:00:00Z'), 'GMT+05:30')).toEqual({
+    date: '2027-01-15',
+    time: '01:30',
+  });
+});

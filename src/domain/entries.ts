@@ -1,5 +1,6 @@
 import { assertDateNotInFuture, assertLocalDate, getYearMonth, listDates } from './dates';
 import { isMultipleInRange } from './numbers';
+import { isCategoryVisible } from './targets';
 import type { DateRange, Diary, EntriesByDate, EntriesByMonth, Entry, FoodsById, LocalDate } from './types';
 
 export const SERVINGS_RANGE = { min: 0.5, max: 5, step: 0.5 };
@@ -28,6 +29,19 @@ export function assertValidEntry(entry: Entry, diary: Diary, foodsById: FoodsByI
   if (entry.foodId !== null && !foodsById.has(entry.foodId)) {
     throw new RangeError(`foodId ${entry.foodId} does not exist`);
   }
+}
+
+/** Returns false when the category or the food of `entry` is hidden or archived. */
+export function isEntryAvailable(
+  entry: Entry,
+  categories: Diary['categories'],
+  foodsById: FoodsById,
+): boolean {
+  const isFoodArchived = entry.foodId !== null && foodsById.get(entry.foodId)?.archived === true;
+  return (
+    !isFoodArchived &&
+    categories.some((category) => category.id === entry.categoryId && isCategoryVisible(category))
+  );
 }
 
 export function getEntriesOnDate(entriesByMonth: EntriesByMonth, date: LocalDate): readonly Entry[] {

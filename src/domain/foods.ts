@@ -1,5 +1,6 @@
+import { findCategory } from './categories';
 import { applyChanges } from './changes';
-import type { Entry, Food, FoodChanges, FoodsById, UserFoods } from './types';
+import type { Category, Entry, Food, FoodChanges, FoodsById, UserFoods } from './types';
 
 /** The catalog has no creation time, so built-in foods carry the epoch. */
 const BUILT_IN_CREATED_AT = new Date(0).toISOString();
@@ -25,6 +26,30 @@ export function mergeFoods(
 /** Returns the foods of `categoryId` that can be logged. */
 export function listAvailableFoods(foodsById: FoodsById, categoryId: string): Food[] {
   return [...foodsById.values()].filter((food) => food.categoryId === categoryId && !food.archived);
+}
+
+/** A few matches tell the user where a food counts without burying the option to create one. */
+const MAX_OTHER_CATEGORY_MATCHES = 3;
+
+/** Returns the search `matches` that can be logged: those of `categoryId`, then the best of other categories. */
+export function listLoggableMatches(
+  matches: readonly Food[],
+  categories: readonly Category[],
+  categoryId: string,
+): Food[] {
+  const availableFoods = matches.filter((food) => !food.archived);
+  const otherFoods = availableFoods.filter(
+    (food) => food.categoryId !== categoryId && findCategory(categories, food.categoryId)?.archived === false,
+  );
+  return [
+    ...availableFoods.filter((food) => food.categoryId === categoryId),
+    ...otherFoods.slice(0, MAX_OTHER_CATEGORY_MATCHES),
+  ];
+}
+
+/** An archived built-in is shown to the user as hidden. */
+export function getArchivedStatus({ builtIn }: Food): 'hidden' | 'archived' {
+  return builtIn ? 'hidden' : 'archived';
 }
 
 export function applyFoodChanges(userFoods: UserFoods, food: Food, changes: FoodChanges): UserFoods {

@@ -6,21 +6,29 @@ export interface LocalDateTime {
   time: string;
 }
 
+const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
 // Constructing an Intl.DateTimeFormat is slow on Hermes.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    // Hermes rejects some names that the system reports, such as Asia/Kolkata on iOS. Its default is the device's zone.
+    return new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
+  }
+}
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }

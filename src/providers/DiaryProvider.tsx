@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -21,13 +21,19 @@ export function useDiaryStore(): DiaryStore {
   return useRequiredContext(DiaryStoreContext, 'DiaryProvider');
 }
 
-/** While `isFrozen`, `children` read a snapshot of the store, so state changes do not re-render them. */
+/** `children` read a copy of the store that stops updating while `isFrozen`, so changes do not re-render them. */
 export function DiarySnapshotProvider({ isFrozen, children }: { isFrozen: boolean; children: ReactNode }) {
   const liveStore = useDiaryStore();
-  const store = useMemo(
-    () => (isFrozen ? createStore(() => liveStore.getState()) : liveStore),
-    [isFrozen, liveStore],
-  );
+  const [store] = useState(() => createStore(() => liveStore.getState()));
+
+  useLayoutEffect(() => {
+    if (isFrozen) {
+      return;
+    }
+    store.setState(liveStore.getState(), true);
+    return liveStore.subscribe((state) => store.setState(state, true));
+  }, [isFrozen, liveStore, store]);
+
   return <DiaryStoreContext value={store}>{children}</DiaryStoreContext>;
 }
 

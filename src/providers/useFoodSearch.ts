@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { normalizeName } from '../domain/names';
 import type { Food } from '../domain/types';
 import { useDiaryState } from './DiaryProvider';
 import { getFoodSearchIndex } from './foodSearchIndex';
@@ -11,11 +12,14 @@ export function useFoodSearch(query: string): Food[] | null {
   const locale = useLocale();
 
   return useMemo(() => {
-    if (query.trim() === '') {
+    const name = normalizeName(query);
+    if (name === '') {
       return null;
     }
-    return getFoodSearchIndex(foodsById, locale)
-      .search(query)
-      .flatMap((foodId) => foodsById.get(foodId) ?? []);
+    const matchIds = getFoodSearchIndex(foodsById, locale).search(query);
+    // The index holds only letters and digits, so a name such as "🥑" is compared whole.
+    return matchIds.length > 0
+      ? matchIds.flatMap((foodId) => foodsById.get(foodId) ?? [])
+      : [...foodsById.values()].filter((food) => food.name === name);
   }, [query, foodsById, locale]);
 }

@@ -1,9 +1,10 @@
+import type { EntriesByDate, Entry } from '../domain/types';
 import type { Services } from '../services/types';
 import { getBackupKey } from './keys';
 import type { DataParser } from './parsers';
 import { objectSchema } from './schemas';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export type ReadFailure = 'unreadable' | 'newerVersion';
 
@@ -29,6 +30,19 @@ export interface LoadedDocument<Data> {
 
 export function serializeDocument(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
+}
+
+// A change replaces the array of one day, so every other day keeps its text.
+const textsByDayEntries = new WeakMap<readonly Entry[], string>();
+
+/** Returns the same text as `serializeDocument`, and serializes only the days that changed since the last call. */
+export function serializeMonthDocument(entriesByDate: EntriesByDate): string {
+  const dayFields = Object.entries(entriesByDate).map(([date, entries]) => {
+    const text = textsByDayEntries.get(entries) ?? JSON.stringify(entries);
+    textsByDayEntries.set(entries, text);
+    return `"${date}":${text}`;
+  });
+  return `{"version":${FORMAT_VERSION},"data":{${dayFields.join(',')}}}`;
 }
 
 /** Returns an empty object when `text` is not a JSON object. */

@@ -25,7 +25,7 @@ export interface EntriesSlice {
   addEntry(newEntry: NewEntry, date?: LocalDate): void;
   /** Adds new entries with the fields of `sourceEntries`, as one undoable action. A missing food is left out. */
   copyEntriesToDate(sourceEntries: readonly NewEntry[], date: LocalDate): void;
-  updateEntry(reference: EntryReference, changes: Partial<EntryFields>): void;
+  updateEntry(reference: EntryReference, changes: Partial<NewEntry>): void;
   /** Sets the food. When the last action added the entry, it amends that action, so Undo removes the entry. */
   assignFoodToEntry(reference: EntryReference, foodId: string | null): void;
   deleteEntry(reference: EntryReference): void;
@@ -79,7 +79,7 @@ export function createEntriesSlice(context: SliceContext): ActionsOf<EntriesSlic
     commitAction(type, [], insertedEntries);
   }
 
-  function updateEntry(reference: EntryReference, changes: Partial<EntryFields>): void {
+  function updateEntry(reference: EntryReference, changes: Partial<NewEntry>): void {
     const existing = findIndexedEntry(getState().entriesByMonth, reference);
     if (existing) {
       commitAction(

@@ -1,7 +1,7 @@
 import { catalogFoods } from '../content/foodCatalog';
 import { mergeFoods } from '../domain/foods';
 import type { KeyValueStorage } from '../services/types';
-import { serializeDocument } from '../storage/documents';
+import { serializeDocument, serializeMonthDocument } from '../storage/documents';
 import { getMonthKey, parseMonthKey, STORAGE_KEYS } from '../storage/keys';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
 import { createTaskQueue, type RunTask } from './taskQueue';
@@ -29,7 +29,7 @@ export function createPersistence(storage: KeyValueStorage, { getState, setState
       return serializeDocument(getState()[collectionName]);
     }
     const entriesByDate = getState().entriesByMonth[parseMonthKey(key) ?? ''] ?? {};
-    return Object.keys(entriesByDate).length > 0 ? serializeDocument(entriesByDate) : null;
+    return Object.keys(entriesByDate).length > 0 ? serializeMonthDocument(entriesByDate) : null;
   }
 
   const writeQueue = createWriteQueue({

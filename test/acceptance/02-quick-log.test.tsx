@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
 import { ProgressBar } from '../../src/design-system/components/ProgressBar';
+import { createEntry, createUniformCategories } from '../fakes/records';
 import { renderApp } from '../renderApp';
 import { getAddButton, getButton } from '../screenActions';
 
@@ -44,4 +45,16 @@ it('gives one haptic per tap', async () => {
   await tapAddTwice();
 
   expect(impactAsync).toHaveBeenCalledTimes(2);
+});
+
+it('draws no bar for a target of 0', async () => {
+  jest.clearAllMocks();
+
+  await renderApp({
+    categories: createUniformCategories({ target: 0 }),
+    entries: [createEntry({ servings: 2 })],
+  });
+
+  expect(getButton('Vegetables, 2')).toBeOnTheScreen();
+  expect(ProgressBar).not.toHaveBeenCalled();
 });

@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { createDailyEntries } from '../fakes/exampleWeek';
 import { createBuiltInCategories } from '../fakes/records';
 import { renderApp } from '../renderApp';
+import { getTab } from '../screenActions';
 
 it('shows 6 / 14 on Week for 2 Fruits on each of Monday to Wednesday', async () => {
   const { user } = await renderApp({
@@ -10,7 +11,7 @@ it('shows 6 / 14 on Week for 2 Fruits on each of Monday to Wednesday', async () 
     entries: createDailyEntries('fruits', [2, 2, 2]),
   });
 
-  await user.press(screen.getByRole('tab', { name: 'Week' }));
+  await user.press(getTab('Week'));
 
   expect(within(screen.getByLabelText(/^Fruits, 6 of 14\./)).getByText('6 / 14')).toBeOnTheScreen();
 });

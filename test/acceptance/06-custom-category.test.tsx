@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SWATCHES } from '../../src/design-system';
 import { fillField, pressControl, readStoredCategories } from '../editorActions';
 import { renderApp } from '../renderApp';
+import { getTab } from '../screenActions';
 
 const PURPLE = SWATCHES.find(({ name }) => name === 'purple').hex;
 
@@ -23,7 +24,7 @@ it('shows a new category on Today in its color', async () => {
   await createSeeds();
 
   await pressControl('Back');
-  await pressControl('Today', 'tab');
+  await fireEvent.press(getTab('Today'));
 
   const row = screen.getByRole('button', { name: 'Seeds, 0 of 1' });
   expect(row.queryAll((element) => element.props.stroke === PURPLE)).not.toHaveLength(0);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTipText, tips } from '../../src/content/tips';
 import { changeAppState, renderApp } from '../renderApp';
-import { getButton, longPressAddButton } from '../screenActions';
+import { getButton, getTab, longPressAddButton } from '../screenActions';
 
 function getShownTipIndex() {
   return tips.findIndex((tip) => screen.queryByText(getTipText(tip.textKey, 'en')));
@@ -12,8 +12,8 @@ it('shows the next tip after a switch to Week and back', async () => {
   const { user } = await renderApp();
   expect(getShownTipIndex()).toBe(0);
 
-  await user.press(screen.getByRole('tab', { name: 'Week' }));
-  await user.press(screen.getByRole('tab', { name: 'Today' }));
+  await user.press(getTab('Week'));
+  await user.press(getTab('Today'));
 
   expect(getShownTipIndex()).toBe(1);
 });

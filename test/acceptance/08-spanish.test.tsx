@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { appendCustomCategory, createBuiltInCategories } from '../fakes/records';
 import { renderApp } from '../renderApp';
+import { getTab } from '../screenActions';
 
 const categories = appendCustomCategory(createBuiltInCategories());
 
 it.each(['es-ES', 'es-MX'])('shows the interface in Spanish on an %s device', async (locale) => {
   await renderApp({ locale });
 
-  expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+  expect(getTab('Ajustes')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Día anterior' })).toBeOnTheScreen();
 });
 

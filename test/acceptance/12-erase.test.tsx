@@ -4,6 +4,7 @@ import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 import { appendCustomCategory, createBuiltInCategories, createEntry } from '../fakes/records';
 import { createReminder } from '../fakes/reminderRecords';
 import { advanceTime, renderApp } from '../renderApp';
+import { getTab } from '../screenActions';
 
 const WRITE_DELAY_MS = 30_000;
 
@@ -19,7 +20,7 @@ async function renderDiary() {
 }
 
 async function eraseAllData(user) {
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(getTab('Settings'));
   await user.press(screen.getByRole('button', { name: 'Erase all data' }));
   await user.type(screen.getByLabelText('Type ERASE to confirm'), 'erase');
   await user.press(screen.getByRole('button', { name: 'Erase everything' }));

@@ -1,7 +1,15 @@
 import { defaultTargets } from '../../src/content/presets';
 import { appendCategory, appendMissingBuiltIns, type CategoryFields } from '../../src/domain/categories';
 import { getYearMonth } from '../../src/domain/dates';
-import type { Category, Diary, EntriesByMonth, Entry, Food, LocalDate } from '../../src/domain/types';
+import {
+  BUILT_IN_CATEGORY_IDS,
+  type Category,
+  type Diary,
+  type EntriesByMonth,
+  type Entry,
+  type Food,
+  type LocalDate,
+} from '../../src/domain/types';
 
 /** The date of the fake clock, a Thursday. */
 export const CURRENT_DATE = '2027-01-14';
@@ -31,6 +39,11 @@ export function createBuiltInCategories(
     const { period, target, active } = category;
     return { ...category, targetHistory: [{ startDate, period, target: active ? target : 0 }] };
   });
+}
+
+/** Returns the built-ins with `fields` applied to every one of them. */
+export function createUniformCategories(fields: Partial<CategoryFields>): Category[] {
+  return createBuiltInCategories(Object.fromEntries(BUILT_IN_CATEGORY_IDS.map((id) => [id, fields])));
 }
 
 /** Appends a custom category; by default "Seeds", id `seeds`, with a daily target of 1. */

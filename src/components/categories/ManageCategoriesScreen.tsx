@@ -11,10 +11,11 @@ import {
 import { findCurrentPreset } from '../../domain/presetComparison';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
+import { BackHeader } from '../common/BackHeader';
 import { RestoreButton } from '../common/RestoreButton';
+import { UndoPage } from '../common/UndoPage';
 import { ActiveCategoryList } from './ActiveCategoryList';
 import { CategoryListRow } from './CategoryListRow';
-import { UndoPage } from './UndoPage';
 
 const INACTIVE_STATUSES = ['hidden', 'archived'] as const;
 
@@ -29,7 +30,7 @@ export function ManageCategoriesScreen() {
 
   return (
     <UndoPage
-      title={t('categories.list.title')}
+      header={<BackHeader title={t('categories.list.title')} />}
       footer={
         <Button
           icon="plus"

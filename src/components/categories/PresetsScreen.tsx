@@ -7,8 +7,9 @@ import { Button, Card, ListGroup, RadioRow, spacing, Text } from '../../design-s
 import { compareTargets, findCurrentPreset, type TargetComparison } from '../../domain/presetComparison';
 import { useDiaryState, useDiaryStore } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
+import { BackHeader } from '../common/BackHeader';
+import { UndoPage } from '../common/UndoPage';
 import { TargetComparisonRow } from './TargetComparisonRow';
-import { UndoPage } from './UndoPage';
 
 interface ComparisonGroupProps {
   title: string;
@@ -51,7 +52,7 @@ export function PresetsScreen() {
 
   return (
     <UndoPage
-      title={t('categories.presets.title')}
+      header={<BackHeader title={t('categories.presets.title')} />}
       footer={
         <Button
           icon={isInUse ? 'check' : undefined}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { IconButton, spacing, Text } from '../../design-system';
+import { announceMessage, IconButton, spacing, Text } from '../../design-system';
 import type { Category } from '../../domain/types';
 import { useDiaryActions } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
@@ -28,7 +28,7 @@ export function ReorderRow({ category, categories }: ReorderRowProps) {
     const destination = categories[destinationIndex];
     if (destination) {
       moveCategory(category.id, destination.id);
-      AccessibilityInfo.announceForAccessibility(
+      announceMessage(
         t('categories.list.moved', { name, position: destinationIndex + 1, total: categories.length }),
       );
     }

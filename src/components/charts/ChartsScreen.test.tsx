@@ -5,6 +5,7 @@ import { createFakeStorage } from '../../../test/fakes/fakeStorage';
 import { createEntry } from '../../../test/fakes/records';
 import { serializeDiary } from '../../../test/fakes/storedDiary';
 import { renderApp } from '../../../test/renderApp';
+import { getButton, getTab } from '../../../test/screenActions';
 
 /** The marks of a chart are hidden from screen readers. */
 const INCLUDE_MARKS = { includeHiddenElements: true };
@@ -15,10 +16,6 @@ async function renderCharts({ rangeName, ...options } = {}) {
     await app.user.press(screen.getByRole('radio', { name: rangeName }));
   }
   return app;
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 /** Returns the number of line segments that are drawn in a visible color. */
@@ -120,7 +117,7 @@ describe('after a single + tap', () => {
   beforeEach(async () => {
     const { user } = await renderApp();
     await user.press(getButton('Add one serving of Vegetables'));
-    await user.press(screen.getByRole('tab', { name: 'Charts' }));
+    await user.press(getTab('Charts'));
   });
 
   it('draws the servings bars', () => {

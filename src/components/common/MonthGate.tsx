@@ -6,15 +6,28 @@ import type { DateRange } from '../../domain/types';
 import { useLoadedMonths } from '../../providers/useLoadedMonths';
 import { ReadFailureState } from './ReadFailureState';
 
+interface MonthGateProps {
+  range: DateRange;
+  /** Shown under the loading and error states, for a way out where no header offers one. */
+  stateFooter?: ReactNode;
+  children: ReactNode;
+}
+
 /** Renders `children` once every month of `range` has loaded, and the loading or error state until then. */
-export function MonthGate({ range, children }: { range: DateRange; children: ReactNode }) {
+export function MonthGate({ range, stateFooter, children }: MonthGateProps) {
   const { t } = useTranslation();
   const { loadStatus, retryLoad } = useLoadedMonths(range);
   if (loadStatus === 'ready') {
     return children;
   }
-  if (loadStatus === 'loading') {
-    return <LoadingState label={t('common.loading')} />;
-  }
-  return <ReadFailureState failure={loadStatus} onRetry={retryLoad} />;
+  return (
+    <>
+      {loadStatus === 'loading' ? (
+        <LoadingState label={t('common.loading')} />
+      ) : (
+        <ReadFailureState failure={loadStatus} onRetry={retryLoad} />
+      )}
+      {stateFooter}
+    </>
+  );
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   AddButton,
   createThemedStyles,
-  fontScaleCaps,
   Icon,
   PressableSurface,
   Text,
+  useFontScale,
   useSwatchColors,
 } from '../../design-system';
 import type { CategoryProgress } from '../../domain/dayProgress';
@@ -32,7 +32,7 @@ export function ProgressRow({ progress, onPress, onAdd, onLongPressAdd }: Progre
   const styles = useStyles();
   const { solid, onSolid } = useSwatchColors(progress.category.color);
   const { name, count, suffix, spoken } = useProgressText()(progress);
-  const countWidth = COUNT_WIDTH * Math.min(useWindowDimensions().fontScale, fontScaleCaps.control);
+  const countWidth = COUNT_WIDTH * useFontScale('control');
 
   const content = (
     <>

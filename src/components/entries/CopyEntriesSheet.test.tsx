@@ -63,3 +63,9 @@ it('says when the previous day has no entries', async () => {
 
   expect(screen.getByText('Nothing to repeat')).toBeOnTheScreen();
 });
+
+it('leaves an entry of a hidden category unchecked', async () => {
+  await openSheet([createEntry({ date, categoryId: 'water' })]);
+
+  expect(screen.getByRole('checkbox', { name: 'Water' })).not.toBeChecked();
+});

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, CheckboxRow, EmptyState, IconBadge, ListGroup, spacing } from '../../design-system';
 import { addCalendarDays } from '../../domain/dates';
-import { getEntriesOnDate } from '../../domain/entries';
+import { getEntriesOnDate, isEntryAvailable } from '../../domain/entries';
 import { MEALS, type DateRange, type Entry, type LocalDate, type Meal } from '../../domain/types';
-import { useDiary } from '../../providers/DiaryProvider';
+import { useDiary, useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
 import { navigateBack } from '../common/navigateBack';
 import { useEntryName } from '../common/useEntryName';
@@ -28,10 +28,14 @@ function CopyEntriesForm({ date }: { date: LocalDate }) {
   const { copyEntriesToDate } = useLogActions();
   const submitSheet = useSheetSubmit(date);
   const [mealFilter, setMealFilter] = useState<Meal | null>(null);
-  const [uncheckedIds, setUncheckedIds] = useState<readonly string[]>([]);
+  const foodsById = useDiaryState((state) => state.foodsById);
 
   const sourceDate = getCopyRange(date).startDate;
   const sourceEntries = getEntriesOnDate(entriesByMonth, sourceDate);
+  // An entry of a hidden food or category is copied only on request.
+  const [uncheckedIds, setUncheckedIds] = useState(() =>
+    sourceEntries.filter((entry) => !isEntryAvailable(entry, categories, foodsById)).map((entry) => entry.id),
+  );
   const usedMeals = MEALS.filter((meal) => sourceEntries.some((entry) => entry.meal === meal));
   const groups = categories
     .map((category) => ({

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createEntry } from '../../../test/fakes/records';
 import { readStoredEntries } from '../../../test/fakes/storedDiary';
@@ -84,13 +85,14 @@ it('links its serving reference to the Guide', async () => {
   expect(getPathname()).toBe('/guide');
 });
 
-it('names an entry without a food in one tap', async () => {
-  const { user, storage } = await renderApp({
-    entries: [createEntry({ date: '2027-01-12' })],
-    url: '/name-foods?startDate=2027-01-11&endDate=2027-01-17',
+it('announces each of two deletions with the same text', async () => {
+  const { user } = await renderApp({ entries: [createEntry(), createEntry()], url: '/entries/vegetables' });
+  await user.press(screen.getAllByRole('button', { name: 'Delete Vegetables' })[0]);
+  jest.clearAllMocks();
+
+  await user.press(getButton('Delete Vegetables'));
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Removed Vegetables', {
+    queue: true,
   });
-
-  await user.press(getButton('Broccoli'));
-
-  expect(readStoredEntries(storage)).toMatchObject([{ date: '2027-01-12', foodId: 'broccoli' }]);
 });

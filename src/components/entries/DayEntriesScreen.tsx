@@ -1,15 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  FooterBar,
-  Screen,
-  SectionTitle,
-  usePageContentStyle,
-} from '../../design-system';
+import { Button, EmptyState, SectionTitle } from '../../design-system';
 import { getWeekRange } from '../../domain/dates';
 import { getCategoryProgress } from '../../domain/dayProgress';
 import { getEntriesOnDate } from '../../domain/entries';
@@ -20,7 +12,7 @@ import { BackHeader } from '../common/BackHeader';
 import { MonthGate } from '../common/MonthGate';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { openLogSheet } from '../common/openLogSheet';
-import { SNACKBAR_CLEARANCE, UndoSnackbar } from '../common/UndoSnackbar';
+import { UndoPage } from '../common/UndoPage';
 import { CategoryProgressCard } from './CategoryProgressCard';
 import { EntryRow } from './EntryRow';
 
@@ -28,7 +20,6 @@ import { EntryRow } from './EntryRow';
 export function DayEntriesScreen() {
   const { t } = useTranslation();
   const { formatLongDate, getCategoryName } = useLocale();
-  const contentStyle = usePageContentStyle(true);
   const { categoryId } = useLocalSearchParams<{ categoryId: string }>();
   const diary = useDiary();
   const date = useDiaryState(getSelectedDate);
@@ -45,45 +36,41 @@ export function DayEntriesScreen() {
   );
 
   return (
-    <Screen>
-      <BackHeader
-        title={name}
-        trailing={
-          <Button
-            variant="text"
-            label={t('common.edit')}
-            aria-label={t('entries.editCategory', { name })}
-            onPress={() => router.navigate({ pathname: '/categories/[categoryId]', params: { categoryId } })}
-          />
-        }
-      />
+    <UndoPage
+      avoidsRowButtons
+      header={
+        <BackHeader
+          title={name}
+          trailing={
+            <Button
+              variant="text"
+              label={t('common.edit')}
+              aria-label={t('entries.editCategory', { name })}
+              onPress={() =>
+                router.navigate({ pathname: '/categories/[categoryId]', params: { categoryId } })
+              }
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t('entries.addToCategory', { name })}
+          onPress={() => openLogSheet({ categoryId, date })}
+        />
+      }
+    >
       <MonthGate range={getWeekRange(date)}>
-        <View style={styles.body}>
-          <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
-            <CategoryProgressCard progress={progress} isCurrentDate={date === diary.currentDate} />
-            <SectionTitle>{formatLongDate(date)}</SectionTitle>
-            {entries.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} />
-            ))}
-            {entries.length === 0 && (
-              <EmptyState compact title={t('entries.emptyTitle')} body={t('entries.emptyBody')} />
-            )}
-          </ScrollView>
-          <UndoSnackbar />
-        </View>
-        <FooterBar>
-          <Button
-            icon="plus"
-            label={t('entries.addToCategory', { name })}
-            onPress={() => openLogSheet({ categoryId, date })}
-          />
-        </FooterBar>
+        <CategoryProgressCard progress={progress} isCurrentDate={date === diary.currentDate} />
+        <SectionTitle>{formatLongDate(date)}</SectionTitle>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+        {entries.length === 0 && (
+          <EmptyState compact title={t('entries.emptyTitle')} body={t('entries.emptyBody')} />
+        )}
       </MonthGate>
-    </Screen>
+    </UndoPage>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  content: { paddingBottom: SNACKBAR_CLEARANCE },
-});

@@ -49,26 +49,28 @@ export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
   const [{ foodId, servings, meal }, setFields] = useState<EntryFields>(entry ?? DEFAULT_FIELDS);
   const [query, setQuery] = useState('');
   const food = useDiaryState((state) => (foodId === null ? undefined : state.foodsById.get(foodId)));
-  const { foods, isSearching } = useFoodChoices(category.id, query, { includesOtherCategories: !entry });
+  const { foods, isSearching } = useFoodChoices(category.id, query);
   const progress = getCategoryProgress(diary, category.id, date);
-  const fields = { foodId: food?.id ?? null, servings, meal };
+  const fields = { categoryId: category.id, foodId: food?.id ?? null, servings, meal };
 
-  /** A search result from another category moves the new entry to that category. */
+  /** A search result from another category moves the entry to that category, until it is deselected. */
   function selectFood(selectedFood: Food): void {
     const isDeselected = selectedFood.id === foodId && !isSearching;
     setFields({ ...fields, foodId: isDeselected ? null : selectedFood.id });
-    if (isSearching) {
+    if (isDeselected) {
+      setCategory(initialCategory);
+    } else if (isSearching) {
       setCategory(findCategory(diary.categories, selectedFood.categoryId) ?? category);
-      setQuery('');
-      Keyboard.dismiss();
     }
+    setQuery('');
+    Keyboard.dismiss();
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
   function saveEntry(): void {
     if (!entry) {
-      addEntry({ categoryId: category.id, ...fields }, date);
-    } else if (servings !== entry.servings || meal !== entry.meal) {
+      addEntry(fields, date);
+    } else if (servings !== entry.servings || meal !== entry.meal || category.id !== entry.categoryId) {
       updateEntry(entry, fields);
     } else if (fields.foodId !== entry.foodId) {
       assignFoodToEntry(entry, fields.foodId);

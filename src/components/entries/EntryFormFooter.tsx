@@ -12,7 +12,7 @@ import { useProgressText } from '../common/useProgressText';
 interface EntryFormFooterProps {
   progress: CategoryProgress;
   fields: EntryFields;
-  /** The entry being edited, whose servings `progress` already includes. */
+  /** The entry being edited, as it is stored. */
   entry: Entry | undefined;
   onSubmit: () => void;
 }
@@ -21,7 +21,8 @@ export function EntryFormFooter({ progress, fields, entry, onSubmit }: EntryForm
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const name = useEntryName()({ categoryId: progress.category.id, foodId: fields.foodId });
-  const servings = progress.servings - (entry?.servings ?? 0) + fields.servings;
+  const replacedServings = entry?.categoryId === progress.category.id ? entry.servings : 0;
+  const servings = progress.servings - replacedServings + fields.servings;
   const { count, suffix } = useProgressText()({ ...progress, servings });
 
   return (

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createEntry } from '../../../test/fakes/records';
-import { readStoredData, readStoredEntries } from '../../../test/fakes/storedDiary';
+import { createFakeStorage } from '../../../test/fakes/fakeStorage';
+import { createCustomFood, createEntry } from '../../../test/fakes/records';
+import { readStoredData, readStoredEntries, serializeDiary } from '../../../test/fakes/storedDiary';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { getAddButton, getButton, longPressAddButton, queryButton } from '../../../test/screenActions';
 
@@ -128,4 +129,47 @@ it('logs a search result of another category in that category', async () => {
   await user.press(getButton('Add'));
 
   expect(readStoredEntries(storage)).toMatchObject([{ categoryId: 'carbohydrates', foodId: 'potato' }]);
+});
+
+it('returns to its own category when a food of another is deselected', async () => {
+  const { user, storage } = await openSheet();
+  await searchFor('potato');
+  await user.press(getRadio('Potato'));
+
+  await user.press(getButton('Potato'));
+  await user.press(getButton('Add'));
+
+  expect(readStoredEntries(storage)).toMatchObject([{ categoryId: 'vegetables', foodId: null }]);
+});
+
+it('moves an edited entry to the category of the chosen food', async () => {
+  const entry = createEntry();
+  const { user, storage } = await renderApp({
+    entries: [entry],
+    url: `/log?categoryId=vegetables&entryId=${entry.id}`,
+  });
+
+  await searchFor('potato');
+  await user.press(getRadio('Potato'));
+  await user.press(getButton('Save'));
+
+  expect(readStoredEntries(storage)).toEqual([{ ...entry, categoryId: 'carbohydrates', foodId: 'potato' }]);
+});
+
+it('finds a custom food whose name has no letters', async () => {
+  await openSheet({ customFoods: [createCustomFood({ name: '🥬' })] });
+
+  await searchFor('🥬');
+
+  expect(getRadio('🥬')).toBeOnTheScreen();
+});
+
+it('can be closed while its month is unreadable', async () => {
+  const storage = createFakeStorage(serializeDiary({ entries: [createEntry()] }));
+  storage.failCalls({ key: 'gajo/entries/2027-01' });
+  const { user, getPathname } = await renderApp({ services: { storage }, url: '/log?categoryId=vegetables' });
+
+  await user.press(getButton('Close'));
+
+  expect(getPathname()).toBe('/');
 });

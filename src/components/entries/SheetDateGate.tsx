@@ -2,11 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button, FooterBar } from '../../design-system';
 import { isLocalDate } from '../../domain/dates';
 import type { DateRange, LocalDate } from '../../domain/types';
 import { useDiaryState } from '../../providers/DiaryProvider';
 import { getSelectedDate } from '../../store/dateSlice';
 import { MonthGate } from '../common/MonthGate';
+import { navigateBack } from '../common/navigateBack';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 
 interface SheetDateGateProps {
@@ -31,5 +33,16 @@ export function SheetDateGate({ getRange, children }: SheetDateGateProps) {
   if (date > currentDate) {
     return <NotFoundScreen title={t('entries.futureDate.title')} body={t('entries.futureDate.body')} />;
   }
-  return <MonthGate range={getRange(date)}>{children(date)}</MonthGate>;
+  return (
+    <MonthGate
+      range={getRange(date)}
+      stateFooter={
+        <FooterBar bordered={false}>
+          <Button variant="text" label={t('common.close')} onPress={navigateBack} />
+        </FooterBar>
+      }
+    >
+      {children(date)}
+    </MonthGate>
+  );
 }

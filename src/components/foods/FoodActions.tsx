@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ListGroup, ListRow } from '../../design-system';
+import { Callout, ListGroup, ListRow, spacing } from '../../design-system';
 import type { Food } from '../../domain/types';
 import { ResetNotice } from '../common/ResetNotice';
 import type { FoodDeletion } from './useFoodDeletion';
@@ -59,6 +60,13 @@ export function FoodActions({ food, form, deletion, onArchivedChange }: FoodActi
           onPress={() => void deletion.startDeletion(food)}
         />
       )}
+      {deletion.status === 'stillReferenced' && (
+        <Callout tone="error" message={t('foods.deletion.stillReferenced')} style={styles.notice} />
+      )}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { margin: spacing[3] },
+});

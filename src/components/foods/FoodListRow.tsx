@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardSegment, ListRow } from '../../design-system';
 import { findCategory } from '../../domain/categories';
+import { getArchivedStatus } from '../../domain/foods';
 import type { Food } from '../../domain/types';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
@@ -23,7 +24,7 @@ export const FoodListRow = memo(function FoodListRow({ food, index, rowCount }: 
   const { updateFood } = useDiaryActions();
   const category = useDiaryState(({ categories }) => findCategory(categories, food.categoryId));
   const name = getFoodName(food);
-  const archivedStatus = food.builtIn ? 'hidden' : 'archived';
+  const archivedStatus = getArchivedStatus(food);
   const detail = food.archived ? t(`foods.list.${archivedStatus}Status`) : food.servingNote;
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '../../design-system';
 import { findCategory } from '../../domain/categories';
+import { getArchivedStatus } from '../../domain/foods';
 import { MAX_FOOD_NAME_LENGTH } from '../../domain/foodValidation';
 import { useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
@@ -57,7 +58,7 @@ export function FoodNameField({ form, inputRef }: FoodNameFieldProps) {
         <RestoreButton
           placement="field"
           name={getFoodName(duplicate)}
-          status={duplicate.builtIn ? 'hidden' : 'archived'}
+          status={getArchivedStatus(duplicate)}
           onPress={() => form.restoreDuplicate(duplicate.id)}
         />
       )}

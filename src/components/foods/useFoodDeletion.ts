@@ -14,7 +14,7 @@ export function useFoodDeletion(onRemoved: (foodId: string) => void) {
   const { getFoodName } = useLocale();
   const { showConfirmation } = useServices();
   const { removeFood } = useDiaryActions();
-  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [status, setStatus] = useState<'idle' | 'busy' | 'failed' | 'stillReferenced'>('idle');
   const isRunningRef = useRef(false);
 
   async function confirmAndRemove(food: Food): Promise<void> {
@@ -27,7 +27,8 @@ export function useFoodDeletion(onRemoved: (foodId: string) => void) {
     if (isConfirmed) {
       setStatus('busy');
       await removeFood(food.id).then(
-        () => onRemoved(food.id),
+        (result) =>
+          result === 'archived' && food.archived ? setStatus('stillReferenced') : onRemoved(food.id),
         () => setStatus('failed'),
       );
     }

@@ -12,11 +12,11 @@ import {
 } from '../../../test/fakes/records';
 import { readStoredEntries, serializeDiary } from '../../../test/fakes/storedDiary';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { getButton, getTab } from '../../../test/screenActions';
 import * as foodCatalog from '../../content/foodCatalog';
 
 const LEGUMES_URL = '/guide?categoryId=legumes';
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getRadio = (name: string) => screen.getByRole('radio', { name });
 const getFirstResult = () => within(screen.getByTestId('guide-list')).getAllByRole('button')[0];
 const listSuggestionNames = () =>
@@ -109,7 +109,7 @@ describe('logging', () => {
   it('shows a food of a hidden category on Today', async () => {
     const { user } = await renderApp({ url: '/guide?categoryId=water' });
     await user.press(getButton('Add one serving of Coffee'));
-    await user.press(screen.getByRole('tab', { name: 'Today' }));
+    await user.press(getTab('Today'));
     expect(getButton('Water, 1')).toBeOnTheScreen();
   });
 
@@ -161,7 +161,7 @@ describe('route parameters', () => {
     const { user } = await renderApp({ url: IDEAS_URL });
     await user.press(getRadio('Serving sizes'));
     await user.press(getRadio('All'));
-    await user.press(screen.getByRole('tab', { name: 'Week' }));
+    await user.press(getTab('Week'));
     await navigateTo(IDEAS_URL);
     expect(getRadio('Variety ideas')).toBeChecked();
     expect(getRadio('Legumes')).toBeChecked();
@@ -169,15 +169,15 @@ describe('route parameters', () => {
 
   it('clears the query on a repeated link', async () => {
     const { user } = await renderSearch('kiwi', { url: IDEAS_URL });
-    await user.press(screen.getByRole('tab', { name: 'Week' }));
+    await user.press(getTab('Week'));
     await navigateTo(IDEAS_URL);
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
   });
 
   it('keeps the query after a visit to another tab', async () => {
     const { user } = await renderSearch('kiwi', { url: IDEAS_URL });
-    await user.press(screen.getByRole('tab', { name: 'Week' }));
-    await user.press(screen.getByRole('tab', { name: 'Guide' }));
+    await user.press(getTab('Week'));
+    await user.press(getTab('Guide'));
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('kiwi');
   });
 
@@ -196,7 +196,7 @@ describe('route parameters', () => {
     }
     await followServingLink();
     await user.press(getRadio('All'));
-    await user.press(screen.getByRole('tab', { name: 'Today' }));
+    await user.press(getTab('Today'));
     await followServingLink();
     expect(getRadio('Legumes')).toBeChecked();
   });

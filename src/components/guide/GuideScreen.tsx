@@ -59,16 +59,12 @@ export function GuideScreen() {
           )
         }
         footer={
-          results ? (
-            <SearchFooter query={deferredQuery} hasResults={results.length > 0} />
-          ) : (
-            <ReferenceLinks />
-          )
+          results ? <SearchFooter query={deferredQuery} resultCount={results.length} /> : <ReferenceLinks />
         }
         scrollResetKey={[view, selectedCategory?.id, deferredQuery].join()}
         onSelectCategory={showCategoryServings}
       />
-      <UndoSnackbar avoidsAddButtons />
+      <UndoSnackbar avoidsRowButtons />
     </Screen>
   );
 }

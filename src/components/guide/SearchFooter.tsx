@@ -6,14 +6,14 @@ import { normalizeName } from '../../domain/names';
 import { openMixedDishesQuestion, openNewFoodEditor } from './guideNavigation';
 
 /** Offers to add `query` as a food. Without results it is the whole no-results state. */
-export function SearchFooter({ query, hasResults }: { query: string; hasResults: boolean }) {
+export function SearchFooter({ query, resultCount }: { query: string; resultCount: number }) {
   const { t } = useTranslation();
   const name = [...normalizeName(query)].slice(0, MAX_FOOD_NAME_LENGTH).join('');
   const noResultsTitle = t('guide.search.noResultsTitle', { query: name });
   const addFood = () => openNewFoodEditor({ name });
-  useAnnouncement(hasResults ? undefined : t('guide.search.resultCount', { count: 0 }));
+  useAnnouncement(t('guide.search.resultCount', { count: resultCount }));
 
-  if (hasResults) {
+  if (resultCount > 0) {
     return (
       <ListGroup title={t('guide.search.moreTitle')}>
         <ListRow icon="plus" title={t('guide.addFood')} onPress={addFood} />

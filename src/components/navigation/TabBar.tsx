@@ -1,9 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createThemedStyles, Icon, PressableSurface, spacing, Text } from '../../design-system';
 import { TABS } from './tabs';
+
+/** iOS has no trait for a tab, so VoiceOver would give it no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -26,7 +29,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
           tab && (
             <PressableSurface
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(tab.labelKey)}
               aria-selected={isSelected}
               onPress={() => selectTab(route.key, isSelected)}

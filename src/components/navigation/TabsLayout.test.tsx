@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { countHiddenTabRenders } from '../../../test/countHiddenTabRenders';
 import { createExampleWeekEntries } from '../../../test/fakes/exampleWeek';
 import { renderApp } from '../../../test/renderApp';
-import { getAddButton } from '../../../test/screenActions';
+import { getAddButton, getTab } from '../../../test/screenActions';
 
 it('renders no hidden tab on a tap', async () => {
   const { visitRenderCount, tapRenderCount } = await countHiddenTabRenders({
@@ -16,10 +16,10 @@ it('renders no hidden tab on a tap', async () => {
 
 it('shows a change that was made while a tab was hidden', async () => {
   const { user } = await renderApp({ url: '/charts' });
-  await user.press(screen.getByRole('tab', { name: 'Today' }));
+  await user.press(getTab('Today'));
   await user.press(getAddButton());
 
-  await user.press(screen.getByRole('tab', { name: 'Charts' }));
+  await user.press(getTab('Charts'));
 
   expect(screen.queryByText('Log a few portions to see charts.')).toBeNull();
 });

@@ -4,6 +4,7 @@ import { createFakeReminderScheduler } from '../../../test/fakes/fakeReminderSch
 import { createFakeStorage } from '../../../test/fakes/fakeStorage';
 import { readStoredData } from '../../../test/fakes/storedDiary';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { getTab } from '../../../test/screenActions';
 
 async function openNoticeSlide(schedulerSettings) {
   const scheduler = createFakeReminderScheduler(schedulerSettings);
@@ -66,5 +67,5 @@ it('does not block Continue after a refusal', async () => {
   await toggleReminder();
   await finishOnboarding();
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
 });

@@ -5,6 +5,7 @@ import { createFakeReminderScheduler } from '../../../test/fakes/fakeReminderSch
 import { createReminder } from '../../../test/fakes/reminderRecords';
 import { readStoredData } from '../../../test/fakes/storedDiary';
 import { advanceTime, changeAppState, renderApp } from '../../../test/renderApp';
+import { getTab } from '../../../test/screenActions';
 
 const DENIED_MESSAGE = 'Notifications are off for this app; open system settings';
 const lunchReminder = createReminder({ time: '13:00', weekdays: [1], label: 'After lunch' });
@@ -153,7 +154,7 @@ describe('a tap on a notification', () => {
     await act(() => scheduler.tapNotification());
     await advanceTime();
 
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 
   it('opens Today from a page above another tab', async () => {
@@ -163,7 +164,7 @@ describe('a tap on a notification', () => {
     await act(() => scheduler.tapNotification());
     await advanceTime();
 
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 
   it('returns from a past day to the current date', async () => {
@@ -181,6 +182,6 @@ describe('a tap on a notification', () => {
 
     await renderApp({ url: '/settings', services: { reminderScheduler } });
 
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 });

@@ -1,6 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { fontScaleCaps, Text } from '../../design-system';
+import { Text, useFontScale } from '../../design-system';
 
 /** Average advance of a caption character, in points. */
 const CHARACTER_WIDTH = 6.5;
@@ -25,7 +25,7 @@ function countFittingNames(names: readonly string[], maxLength: number): number 
 
 /** "To go today: Vegetables, Dairy +3", always on one line so that the rows below never move. */
 export function CategoryNamesLine({ label, names, availableWidth }: CategoryNamesLineProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleCaps.control);
+  const fontScale = useFontScale('control');
   const nameCount = countFittingNames(
     names,
     availableWidth / (CHARACTER_WIDTH * fontScale) - label.length - 1,

@@ -1,11 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Snackbar, spacing } from '../../design-system';
+import { Snackbar, spacing, useAnnouncement } from '../../design-system';
 import { getEntriesOnDate } from '../../domain/entries';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
-import { ADD_BUTTON_COLUMN_WIDTH } from '../common/UndoSnackbar';
+import { ROW_BUTTON_COLUMN_WIDTH } from '../common/UndoSnackbar';
 
 const HINT_TIMEOUT_MS = 15_000;
 
@@ -13,10 +14,13 @@ const HINT_TIMEOUT_MS = 15_000;
 export function LongPressHint() {
   const { t } = useTranslation();
   const { updateSettings } = useDiaryActions();
-  const isVisible = useDiaryState(
+  const isFocused = useIsFocused();
+  const isDue = useDiaryState(
     ({ settings, entriesByMonth, currentDate }) =>
       !settings.longPressHintShown && getEntriesOnDate(entriesByMonth, currentDate).length > 0,
   );
+  const isVisible = isDue && isFocused;
+  useAnnouncement(isVisible ? t('today.longPressHint') : undefined);
   const dismissHint = useCallback(() => updateSettings({ longPressHintShown: true }), [updateSettings]);
 
   useEffect(() => {
@@ -36,5 +40,5 @@ export function LongPressHint() {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', top: 0, start: spacing[3], end: ADD_BUTTON_COLUMN_WIDTH },
+  hint: { position: 'absolute', top: 0, start: spacing[3], end: ROW_BUTTON_COLUMN_WIDTH },
 });

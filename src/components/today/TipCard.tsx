@@ -1,20 +1,20 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getTipText, tips } from '../../content/tips';
-import { Callout } from '../../design-system';
+import { Callout, spacing, typography, useFontScale } from '../../design-system';
 import { useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
 
+const TIP_LINE_COUNT = 2;
+
 export const TipCard = memo(function TipCard() {
   const { language } = useLocale();
+  const fontScale = useFontScale('control');
+  // Room for the longest tip, so that a short one does not move the rows.
+  const lineCount = Math.ceil(TIP_LINE_COUNT * fontScale);
+  const minHeight = lineCount * typography.caption.lineHeight * fontScale + spacing[5];
   const tip = useDiaryState((state) => tips.at(state.settings.lastTipIndex % tips.length));
   return (
-    tip && <Callout message={getTipText(tip.textKey, language)} scaleRole="control" style={styles.card} />
+    tip && <Callout message={getTipText(tip.textKey, language)} scaleRole="control" style={{ minHeight }} />
   );
-});
-
-const styles = StyleSheet.create({
-  // The height of two lines, so that a short tip does not move the rows.
-  card: { minHeight: 56 },
 });

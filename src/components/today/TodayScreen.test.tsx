@@ -3,15 +3,10 @@ import { AccessibilityInfo, Text } from 'react-native';
 
 import { createExampleWeekEntries } from '../../../test/fakes/exampleWeek';
 import { createFakeClock } from '../../../test/fakes/fakeClock';
-import { createBuiltInCategories, createEntry } from '../../../test/fakes/records';
+import { createEntry, createUniformCategories } from '../../../test/fakes/records';
 import { readStoredEntries } from '../../../test/fakes/storedDiary';
 import { advanceTime, changeAppState, renderApp } from '../../../test/renderApp';
 import { getAddButton, getButton, queryButton } from '../../../test/screenActions';
-import { BUILT_IN_CATEGORY_IDS } from '../../domain/types';
-
-function createUniformCategories(fields) {
-  return createBuiltInCategories(Object.fromEntries(BUILT_IN_CATEGORY_IDS.map((id) => [id, fields])));
-}
 
 describe('the summary', () => {
   it.each(['3 of 8 on target', 'To go today: Vegetables, Dairy', 'Behind this week: Legumes'])(
@@ -109,7 +104,10 @@ describe('the snackbar', () => {
   it('announces the new count', async () => {
     await logVegetables();
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Vegetables, 1 of 3');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      'Vegetables, 1 of 3',
+      { queue: true },
+    );
   });
 
   it('names the food with a second tap', async () => {
@@ -147,6 +145,16 @@ describe('the snackbar', () => {
     await user.press(getButton('Save'));
 
     expect(readStoredEntries(storage)).toMatchObject([{ foodId: 'artichoke' }]);
+  });
+
+  it('keeps its chips when Undo reveals an entry that has a food', async () => {
+    const { user } = await logVegetables();
+    await user.press(getButton('Broccoli'));
+    await user.press(getAddButton('Fruits'));
+
+    await user.press(getButton('Undo'));
+
+    expect(getButton('Broccoli')).toBeSelected();
   });
 
   it('closes after 5 s', async () => {
@@ -213,4 +221,17 @@ it('renders the ad banner that the entry point supplies', async () => {
   await renderApp({ services: { AdBanner: () => <Text>Banner</Text> } });
 
   expect(screen.getByText('Banner')).toBeOnTheScreen();
+});
+
+it('keeps the long-press hint until Today is visible', async () => {
+  const { user } = await renderApp({
+    settings: { longPressHintShown: false },
+    entries: [createEntry()],
+    url: '/entries/vegetables',
+  });
+  await advanceTime(60_000);
+
+  await user.press(getButton('Back'));
+
+  expect(getButton('Got it')).toBeOnTheScreen();
 });

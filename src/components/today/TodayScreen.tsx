@@ -30,7 +30,7 @@ export function TodayScreen() {
           </MonthGate>
         </ScrollView>
         <LongPressHint />
-        <UndoSnackbar avoidsAddButtons />
+        <UndoSnackbar avoidsRowButtons />
       </View>
       <AdSlot />
     </View>

@@ -32,10 +32,18 @@ export function SuggestionRow({ row, progress, currentDate }: SuggestionRowProps
         })
       : formatRowTotal(row);
 
+  const rowProps = {
+    leading: <CategoryBadge category={category} />,
+    title: t('week.suggestion.title', { name }),
+  };
+
+  // The Guide does not list an archived category.
+  if (category.archived) {
+    return <ListRow {...rowProps} subtitle={progressText} />;
+  }
   return (
     <ListRow
-      leading={<CategoryBadge category={category} />}
-      title={t('week.suggestion.title', { name })}
+      {...rowProps}
       subtitle={t('week.suggestion.subtitle', { progress: progressText })}
       onPress={() =>
         router.navigate({ pathname: '/guide', params: { view: 'ideas', categoryId: category.id } })

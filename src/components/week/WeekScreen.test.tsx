@@ -6,15 +6,12 @@ import { createFakeStorage } from '../../../test/fakes/fakeStorage';
 import { createBuiltInCategories, createEntry, CURRENT_DATE } from '../../../test/fakes/records';
 import { serializeDiary } from '../../../test/fakes/storedDiary';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { getButton } from '../../../test/screenActions';
 
 const MINUTE_MS = 60_000;
 
 function renderWeek(options = {}) {
   return renderApp({ url: '/week', entries: createExampleWeekEntries(), ...options });
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 describe('summary', () => {

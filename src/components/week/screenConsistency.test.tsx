@@ -4,12 +4,9 @@ import { createDailyEntries } from '../../../test/fakes/exampleWeek';
 import { createFakeClock } from '../../../test/fakes/fakeClock';
 import { createBuiltInCategories, createEntry } from '../../../test/fakes/records';
 import { renderApp } from '../../../test/renderApp';
+import { getButton } from '../../../test/screenActions';
 import { updateTargetHistory } from '../../domain/targets';
 import { BUILT_IN_CATEGORY_IDS } from '../../domain/types';
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
 
 describe('3 a day met since January 1, and the target raised to 5 on Wednesday February 10', () => {
   function renderRaisedTarget(url) {

@@ -41,6 +41,12 @@ export function AddButton({
     scale.set(withTiming(PRESSED_SCALE, { duration: motion.durations.short }));
   }
 
+  function handlePressOut() {
+    scale.set(withSpring(1, motion.springs.press));
+    // The press of this release follows in the same task; a later accessibility click must count.
+    setTimeout(() => (isLongPressRef.current = false));
+  }
+
   function handleLongPress() {
     isLongPressRef.current = true;
     onLongPress?.();
@@ -70,7 +76,7 @@ export function AddButton({
         onAccessibilityAction={() => onLongPress?.()}
         onPress={handlePress}
         onPressIn={handlePressIn}
-        onPressOut={() => scale.set(withSpring(1, motion.springs.press))}
+        onPressOut={handlePressOut}
       >
         <Animated.View
           style={[styles.circle, { backgroundColor: variant === 'solid' ? solid : track }, scaleStyle]}

@@ -11,7 +11,6 @@ interface ListRowProps extends RowContentProps {
   chevron?: boolean;
   /** Controls at the end of the row. They sit beside the row's own button, so a screen reader reaches both. */
   trailing?: ReactNode;
-  accessibilityHint?: string;
 }
 
 export function ListRow({

@@ -21,8 +21,7 @@ export interface RowContentProps {
   'aria-label'?: string;
 }
 
-interface RowLayoutProps
-  extends RowContentProps, Pick<PressableSurfaceProps, 'role' | 'aria-checked' | 'accessibilityHint'> {
+interface RowLayoutProps extends RowContentProps, Pick<PressableSurfaceProps, 'role' | 'aria-checked'> {
   /** A decorative element at the end of the row. */
   indicator?: ReactNode;
   onPress?: () => void;
@@ -77,12 +76,15 @@ export function RowLayout({
 
   const { 'aria-label': label, ...stateProps } = accessibilityProps;
   const details = [subtitle, value].filter(Boolean).join(', ');
+  // VoiceOver reads only the state as the value of a switch.
+  const detailProps =
+    stateProps.role === 'switch' ? { accessibilityHint: details } : { 'aria-valuetext': details };
 
   return (
     <PressableSurface
       feedback="highlight"
       aria-label={label ?? title}
-      aria-valuetext={label === undefined && details !== '' ? details : undefined}
+      {...(label === undefined && details !== '' && detailProps)}
       disabled={disabled}
       onPress={() => onPress()}
       style={rowStyle}

@@ -7,13 +7,10 @@ import { motion } from '../tokens/primitives';
 import type { Action } from './action';
 import { Button } from './Button';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface SnackbarProps extends ViewProps {
   /** A string, or strings and nested `Text` elements. */
   message: ReactNode;
-  /** What a screen reader speaks when it changes. Defaults to `message` if that is a string. */
-  announcement?: string;
   action?: Action;
   /** Shown under the message, such as a line of chips with `variant="snackbar"`. */
   children?: ReactNode;
@@ -22,10 +19,9 @@ interface SnackbarProps extends ViewProps {
 const ENTERING = FadeInDown.duration(motion.durations.medium);
 const EXITING = FadeOutDown.duration(motion.durations.short);
 
-/** Animates when it mounts and unmounts. The caller positions it with `style` and owns its timer. */
-export function Snackbar({ message, announcement, action, children, style, ...viewProps }: SnackbarProps) {
+/** Animates when it mounts and unmounts. The caller positions it with `style` and owns its timer and its announcement. */
+export function Snackbar({ message, action, children, style, ...viewProps }: SnackbarProps) {
   const styles = useStyles();
-  useAnnouncement(announcement ?? (typeof message === 'string' ? message : undefined));
 
   return (
     <Animated.View entering={ENTERING} exiting={EXITING} style={[styles.snackbar, style]} {...viewProps}>

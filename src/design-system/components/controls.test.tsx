@@ -107,7 +107,9 @@ describe('fields', () => {
   it('announces the error of a TextField', async () => {
     await render(<TextField label="Name" value="" error="Enter a name." />);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Enter a name.', {
+      queue: true,
+    });
   });
 
   it('clears a SearchField', async () => {

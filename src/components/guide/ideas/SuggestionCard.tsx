@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getFoodDetails } from '../../../content/foodCatalog';
-import { Card, fontScaleCaps, spacing, Text } from '../../../design-system';
+import { Card, spacing, Text, useFontScale } from '../../../design-system';
 import type { FoodSuggestion } from '../../../domain/foodSuggestions';
 import { useLocale } from '../../../providers/LocaleProvider';
 import { CategoryBadge } from '../../common/CategoryBadge';
@@ -19,7 +19,7 @@ export function SuggestionCard({
 }: FoodSuggestion & { isLoggedThisWeek: boolean }) {
   const { t } = useTranslation();
   const { language, getFoodName, getCategoryName } = useLocale();
-  const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, fontScaleCaps.control);
+  const width = CARD_WIDTH * useFontScale('control');
   const caption = getFoodDetails(food.id, language)?.idea ?? food.servingNote ?? getCategoryName(category);
 
   return (

@@ -4,11 +4,10 @@ import { createFakeStorage } from '../../../../test/fakes/fakeStorage';
 import { createCustomFood, createEntry, CURRENT_DATE } from '../../../../test/fakes/records';
 import { readStoredEntries, serializeDiary } from '../../../../test/fakes/storedDiary';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenActions';
 
 const FOOD_URL = '/reference/food/black-beans';
 const DISH_URL = '/reference/dish/pizza';
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 describe('food detail', () => {
   it.each([
