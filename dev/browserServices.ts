@@ -2,7 +2,7 @@ import type { Services } from '../src/services/types';
 import { createFakeReminderScheduler } from '../test/fakes/fakeReminderScheduler';
 import { BrowserTimePicker } from './BrowserTimePicker';
 
-/** Stand-ins for the system functions that a browser lacks. */
+/** Fakes of the system functions that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
   return {
     reminderScheduler: createFakeReminderScheduler({ permissionStatus: 'granted' }),

@@ -4,7 +4,7 @@ const listeners = new Set();
 let locales;
 let calendars;
 
-function subscribe(listener) {
+function addListener(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -31,6 +31,6 @@ setDeviceLocale('en-US');
 export const expoLocalizationMock = {
   getLocales: () => locales,
   getCalendars: () => calendars,
-  useLocales: () => useSyncExternalStore(subscribe, () => locales),
-  useCalendars: () => useSyncExternalStore(subscribe, () => calendars),
+  useLocales: () => useSyncExternalStore(addListener, () => locales),
+  useCalendars: () => useSyncExternalStore(addListener, () => calendars),
 };

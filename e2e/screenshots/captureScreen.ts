@@ -6,6 +6,7 @@ import { createI18n } from '../../src/locales/i18n';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 500;
+const MIN_TOUCH_TARGET_SIZE = 44;
 
 /** Runs in the page. A browser ignores font scaling, so this applies the `maxFontSizeMultiplier` of each text. */
 function enlargeText() {
@@ -30,6 +31,24 @@ function enlargeText() {
 }
 
 /**
+ * Runs in the page. Lists the controls that have no name or are smaller than a touch target. Controls
+ * that divide a row between days or chart columns take their share of the width instead.
+ */
+function listInaccessibleControls(minSize) {
+  const selector = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
+    .map((role) => `[role=${role}]`)
+    .join();
+  return [...document.querySelectorAll(selector)].flatMap((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    const name = control.ariaLabel ?? control.textContent;
+    const sharesRow = control.parentElement.childElementCount >= 7;
+    const isTooSmall = Math.round(height) < minSize || (Math.round(width) < minSize && !sharesRow);
+    const isShown = height > 0 && !control.closest('[aria-hidden=true]');
+    return isShown && (!name || isTooSmall) ? [`${name}: ${width} × ${height}`] : [];
+  });
+}
+
+/**
  * Declares the screenshot `screenshots/<project>/<name>.png`. `prepare` receives the page and a `t`
  * in the project's language. `height` replaces the viewport height, to show a long page whole.
  */
@@ -49,5 +68,6 @@ export function captureScreen(name, { url = '/', scenario = 'sample', height, pr
 
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
     expect(pageErrors).toEqual([]);
+    expect(await page.evaluate(listInaccessibleControls, MIN_TOUCH_TARGET_SIZE)).toEqual([]);
   });
 }

@@ -62,8 +62,8 @@ captureScreen('log-sheet-no-results', {
 });
 captureScreen('log-sheet-future-date', { url: '/log?categoryId=vegetables&date=2027-01-15' });
 
-captureScreen('repeat', { url: '/repeat' });
-captureScreen('repeat-empty', { url: '/repeat', scenario: 'empty' });
+captureScreen('copy-entries', { url: '/copy-entries' });
+captureScreen('copy-entries-empty', { url: '/copy-entries', scenario: 'empty' });
 
 captureScreen('day-entries', { url: '/entries/carbohydrates' });
 captureScreen('day-entries-deleted', {
@@ -75,7 +75,7 @@ captureScreen('day-entries-deleted', {
       .click(),
 });
 captureScreen('day-entries-empty', { url: '/entries/legumes' });
-captureScreen('name-foods', { url: '/name-foods?startDate=2027-01-11&endDate=2027-01-17' });
+captureScreen('assign-foods', { url: '/assign-foods?startDate=2027-01-11&endDate=2027-01-17' });
 captureScreen('not-found', { url: '/missing' });
 captureScreen('write-failed-on-page', {
   url: '/entries/fruits',

@@ -1,19 +1,11 @@
-import { createSearchIndex } from '../domain/search';
+import { getCatalogFoodIndex } from '../../test/searchIndexes';
+import { LANGUAGES } from '../locales/i18n';
 import { foodRecordsByCategory } from './foods';
 
 const foodRecords = Object.values(foodRecordsByCategory).flat();
 
-describe.each([
-  ['en', 'es'],
-  ['es', 'en'],
-] as const)('catalog search in %s', (language, otherLanguage) => {
-  const searchIndex = createSearchIndex(
-    foodRecords.map((record) => ({
-      id: record.id,
-      name: record[language].name,
-      aliases: [...record[language].aliases, record[otherLanguage].name, ...record[otherLanguage].aliases],
-    })),
-  );
+describe.each(LANGUAGES)('catalog search in %s', (language) => {
+  const searchIndex = getCatalogFoodIndex(language);
 
   it.each([
     ['platano', 'banana'],

@@ -1,24 +1,16 @@
-export type { ColorScheme, ColorToken } from './tokens/colors';
 export { fontAssets } from './tokens/fontAssets';
-export { motion, opacities, radii, sizes, spacing } from './tokens/primitives';
-export { SWATCHES, type Swatch, type SwatchName } from './tokens/swatches';
-export {
-  fontFamilies,
-  fontScaleCaps,
-  typography,
-  type FontScaleRole,
-  type TextVariant,
-} from './tokens/typography';
+export { motion, radii, sizes, spacing } from './tokens/primitives';
+export { SWATCHES } from './tokens/swatches';
+export { fontScaleCaps, typography } from './tokens/typography';
 
 export { createThemedStyles } from './theme/createThemedStyles';
 export { getSwatchColors, useSwatchColors } from './theme/swatchColors';
 export { ThemeProvider, useTheme } from './theme/ThemeProvider';
-export type { SwatchColors, Theme } from './theme/themes';
 
 export type { Action } from './components/action';
 export { AddButton } from './components/AddButton';
 export { BaseTextInput } from './components/BaseTextInput';
-export { BrandMark } from './components/BrandMark';
+export { BrandMark, LOGO_PROGRESS_VALUES } from './components/BrandMark';
 export { Button } from './components/Button';
 export { Callout } from './components/Callout';
 export { Card } from './components/Card';
@@ -35,7 +27,7 @@ export { HorizontalScroller } from './components/HorizontalScroller';
 export { Icon } from './components/Icon';
 export { IconBadge } from './components/IconBadge';
 export { IconButton } from './components/IconButton';
-export { CATEGORY_ICON_NAMES, isIconName, resolveIconName, type IconName } from './components/iconRegistry';
+export { CATEGORY_ICON_NAMES, resolveIconName, type IconName } from './components/iconRegistry';
 export { LargeTitle } from './components/LargeTitle';
 export { ListGroup } from './components/ListGroup';
 export { ListRow } from './components/ListRow';
@@ -44,7 +36,7 @@ export { PageHeader } from './components/PageHeader';
 export { PressableSurface } from './components/PressableSurface';
 export { ProgressBar } from './components/ProgressBar';
 export { ProgressRing } from './components/ProgressRing';
-export { RadialChart, type RadialSegment } from './components/RadialChart';
+export { RadialChart } from './components/RadialChart';
 export { Screen } from './components/Screen';
 export { ScrollScreen } from './components/ScrollScreen';
 export { SearchField } from './components/SearchField';
@@ -61,4 +53,3 @@ export { announceMessage, useAnnouncement } from './components/useAnnouncement';
 export { useFocusState } from './components/useFocusState';
 export { useFontScale } from './components/useFontScale';
 export { usePageContentStyle } from './components/usePageContentStyle';
-export { useSpringValue } from './components/useSpringValue';

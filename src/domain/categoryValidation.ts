@@ -1,6 +1,6 @@
 import type { CategoryFields } from './categories';
 import { getCustomText, isPortionTooLong } from './customText';
-import { getNameComparisonKey, getNameLength } from './names';
+import { findItemByName, validateNameLength, type NameLengthError } from './names';
 import { getNearestTarget, parseDecimal, validateTarget, type TargetError } from './targetInput';
 import type { Category } from './types';
 
@@ -13,8 +13,7 @@ export interface CategoryDraft extends Pick<CategoryFields, 'color' | 'icon' | '
   portion: string;
 }
 
-export type CategoryNameError =
-  { type: 'empty' } | { type: 'tooLong' } | { type: 'duplicate'; existingCategory: Category };
+export type CategoryNameError = NameLengthError | { type: 'duplicate'; existingCategory: Category };
 
 export interface CategoryErrors {
   name: CategoryNameError | null;
@@ -33,19 +32,16 @@ export interface CategoryDraftContext {
 
 function validateName(name: string, context: CategoryDraftContext): CategoryNameError | null {
   const { otherCategories, listNames, builtInTexts } = context;
-  const nameLength = getNameLength(name);
-  if (nameLength === 0) {
-    return { type: 'empty' };
-  }
-  if (nameLength > MAX_CATEGORY_NAME_LENGTH) {
-    return { type: 'tooLong' };
-  }
   const followsLanguage = builtInTexts && getCustomText(name, builtInTexts.name) === null;
-  const comparisonKeys = (followsLanguage ? builtInTexts.names : [name]).map(getNameComparisonKey);
-  const existingCategory = otherCategories.find((category) =>
-    listNames(category).some((otherName) => comparisonKeys.includes(getNameComparisonKey(otherName))),
+  const existingCategory = findItemByName(
+    followsLanguage ? builtInTexts.names : [name],
+    otherCategories,
+    listNames,
   );
-  return existingCategory ? { type: 'duplicate', existingCategory } : null;
+  return (
+    validateNameLength(name, MAX_CATEGORY_NAME_LENGTH) ??
+    (existingCategory ? { type: 'duplicate', existingCategory } : null)
+  );
 }
 
 export function validateCategoryDraft(draft: CategoryDraft, context: CategoryDraftContext): CategoryErrors {

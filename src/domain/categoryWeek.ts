@@ -16,6 +16,8 @@ export interface CategoryDay {
   isCounted: boolean;
   /** True for a counted day whose target is above 0. */
   isScored: boolean;
+  /** True when the period is daily and the day's servings reach its target. */
+  isMet: boolean;
   /** Share of the day's part of the target, capped at 1; 0 when the day is not scored. */
   fillRatio: number;
 }
@@ -69,7 +71,15 @@ function getCategoryDay(
     date === currentDate || (date < currentDate && (date >= getFirstStartDate(category) || servings > 0));
   const isScored = isCounted && target > 0;
   const dayTarget = period === 'daily' ? target : target / DAYS_PER_WEEK;
-  return { date, servings, target, isCounted, isScored, fillRatio: getFillRatio(servings, dayTarget) };
+  return {
+    date,
+    servings,
+    target,
+    isCounted,
+    isScored,
+    isMet: period === 'daily' && isTargetMet(servings, target),
+    fillRatio: getFillRatio(servings, dayTarget),
+  };
 }
 
 function getCategoryWeek(

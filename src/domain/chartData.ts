@@ -67,7 +67,7 @@ export function findShortestRangeWithEntries(diary: Diary): ChartWeekCount | und
   );
 }
 
-/** Returns the servings of each visible category, and of each hidden or archived one that has any. */
+/** Returns the servings of each visible category, and of each hidden or archived one with servings. */
 export function getServingsSeries(diary: Diary, weekCount: ChartWeekCount): ServingsBar[] {
   const entries = listCountedEntries(diary, getWeekRange(diary.currentDate, weekCount));
   const totalServings = sumBy(entries, (entry) => entry.servings);

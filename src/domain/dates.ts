@@ -12,6 +12,9 @@ import type { DateRange, LocalDate, YearMonth } from './types';
 
 export const DAYS_PER_WEEK = 7;
 
+/** 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 /** The number of calendar weeks that launch loads and that usage-based rankings read. */
 export const RECENT_WEEK_COUNT = 12;
 

@@ -1,10 +1,9 @@
-import { getNameComparisonKey, getNameLength } from './names';
+import { findItemByName, validateNameLength, type NameLengthError } from './names';
 import type { Food } from './types';
 
 export const MAX_FOOD_NAME_LENGTH = 40;
 
-export type FoodNameError =
-  { type: 'empty' } | { type: 'tooLong' } | { type: 'duplicate'; existingFood: Food };
+export type FoodNameError = NameLengthError | { type: 'duplicate'; existingFood: Food };
 
 /**
  * Checks `name` against `otherFoods`, the other foods of its category, archived ones included.
@@ -15,16 +14,9 @@ export function validateFoodName(
   otherFoods: readonly Food[],
   listNames: (food: Food) => readonly string[],
 ): FoodNameError | null {
-  const nameLength = getNameLength(name);
-  if (nameLength === 0) {
-    return { type: 'empty' };
-  }
-  if (nameLength > MAX_FOOD_NAME_LENGTH) {
-    return { type: 'tooLong' };
-  }
-  const comparisonKey = getNameComparisonKey(name);
-  const existingFood = otherFoods.find((food) =>
-    listNames(food).some((otherName) => getNameComparisonKey(otherName) === comparisonKey),
+  const existingFood = findItemByName([name], otherFoods, listNames);
+  return (
+    validateNameLength(name, MAX_FOOD_NAME_LENGTH) ??
+    (existingFood ? { type: 'duplicate', existingFood } : null)
   );
-  return existingFood ? { type: 'duplicate', existingFood } : null;
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, DAYS_PER_WEEK, getWeekday } from './dates';
+import { addCalendarDays, DAYS_PER_WEEK, getWeekday, WEEKDAYS } from './dates';
 import { getNameLength, normalizeName } from './names';
 import type { LocalDateTime } from './timeZones';
 import type { LocalDate, Reminder } from './types';
@@ -7,7 +7,6 @@ export const MAX_REMINDER_COUNT = 5;
 export const MAX_REMINDER_LABEL_LENGTH = 40;
 
 /** 1 is Monday and 7 is Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const WEEKDAY_PRESETS = [
   { id: 'everyDay', weekdays: WEEKDAYS },

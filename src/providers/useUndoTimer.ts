@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useDiaryStore } from './DiaryProvider';
 import { useServices } from './ServicesProvider';
 
-export const UNDO_TIMEOUT_MS = 5_000;
-export const SCREEN_READER_UNDO_TIMEOUT_MS = 20_000;
+const UNDO_TIMEOUT_MS = 5_000;
+const SCREEN_READER_UNDO_TIMEOUT_MS = 20_000;
 
 /** Clears the undo stack after a timeout that restarts with each action or Undo. Call it once, at the root. */
 export function useUndoTimer(): void {

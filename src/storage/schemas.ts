@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { isValidServings } from '../domain/entries';
+import { isValidTime } from '../domain/reminders';
 import { isValidTarget } from '../domain/targets';
 import {
   BUILT_IN_CATEGORY_IDS,
@@ -73,7 +74,7 @@ export const entrySchema: z.ZodType<Entry> = z.object({
 
 export const reminderSchema: z.ZodType<Reminder> = z.object({
   id: idSchema,
-  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  time: z.string().refine(isValidTime),
   weekdays: z.array(z.number().int().min(1).max(7)).min(1),
   label: z.string(),
   enabled: z.boolean(),

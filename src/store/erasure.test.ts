@@ -90,3 +90,35 @@ it('overwrites nothing when it fails on a diary that did not load', async () => 
 
   expect(Object.fromEntries(storage.items)).toEqual(items);
 });
+
+describe('erasing all data', () => {
+  it('removes every key, backups included', async () => {
+    const { actions, storage } = await launchStore({ entries: [createEntry({ date: '2024-01-10' })] });
+    storage.items.set('gajo/backup/gajo/foods/2027-01-01T00:00:00.000Z', '{');
+
+    await actions.eraseAllData();
+
+    expect([...storage.items.keys()]).toEqual([]);
+  });
+
+  it('leaves no key when a write is in flight and another is pending', async () => {
+    const { actions, storage } = await launchStore();
+    storage.delayCalls({ method: 'setItem' }, 5);
+    actions.addEntry({ categoryId: 'fruits' });
+    actions.updateSettings({ theme: 'dark' });
+
+    await actions.eraseAllData();
+    await actions.flushWrites();
+
+    expect([...storage.items.keys()]).toEqual([]);
+  });
+
+  it('keeps the settings key when it is interrupted', async () => {
+    const { actions, storage } = await launchStore({ entries: [createEntry()] });
+    storage.failCalls({ method: 'multiRemove', key: 'gajo/categories' });
+
+    await expect(actions.eraseAllData()).rejects.toThrow();
+
+    expect(storage.items.has('gajo/settings')).toBe(true);
+  });
+});

@@ -38,6 +38,11 @@ export function getRangeLoadStatus(
   return statuses.find((status) => status !== 'loading') ?? statuses[0] ?? 'ready';
 }
 
+/** A month is stored only while it has entries, so an unloaded month counts without being read. */
+export function hasStoredEntries({ entriesByMonth, unloadedMonths }: DiaryState): boolean {
+  return [unloadedMonths, ...Object.values(entriesByMonth)].some((record) => Object.keys(record).length > 0);
+}
+
 export function createStorageSlice(context: SliceContext): ActionsOf<StorageSlice> {
   const { storage, getState, setState, writeQueue, runStorageTask } = context;
   // iOS stops listing a key whose read has failed, so a retry reuses the first list.

@@ -12,7 +12,7 @@ it.each(['Next day', 'Friday, January 15'])('disables "%s" on the current date',
 
 it.each([
   ['/log?categoryId=vegetables&date=2027-01-15', 'That day has not come yet'],
-  ['/repeat?date=2027-01-15', 'That day has not come yet'],
+  ['/copy-entries?date=2027-01-15', 'That day has not come yet'],
   ['/log?categoryId=vegetables&date=2027-02-30', 'That is not a date'],
   ['/log?categoryId=missing', 'This category does not exist'],
   ['/entries/missing', 'This category does not exist'],

@@ -19,10 +19,15 @@ async function enableReminderAndDeny() {
   return { ...app, reminderScheduler };
 }
 
-it('shows the system-settings message and saves the reminder as disabled', async () => {
-  const { storage, reminderScheduler } = await enableReminderAndDeny();
+it('shows the system-settings message', async () => {
+  await enableReminderAndDeny();
 
   expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
+});
+
+it('saves the reminder as disabled', async () => {
+  const { storage, reminderScheduler } = await enableReminderAndDeny();
+
   expect(screen.getByRole('switch', { name: /^Log your portions/ })).not.toBeChecked();
   expect(readStoredData(storage, 'gajo/reminders')).toMatchObject([{ time: '20:00', enabled: false }]);
   expect(reminderScheduler.scheduledNotifications).toEqual([]);

@@ -2,7 +2,7 @@ import { createClock } from '../../src/services/clock';
 import type { Clock } from '../../src/services/types';
 
 /** Thursday afternoon in UTC. */
-export const DEFAULT_TIME = '2027-01-14T17:30:00Z';
+const DEFAULT_TIME = '2027-01-14T17:30:00Z';
 
 export interface FakeClock extends Clock {
   setTime(isoTime: string): void;

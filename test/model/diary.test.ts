@@ -64,7 +64,7 @@ async function runCommand(simulation, command) {
   } else {
     await COMMANDS[command.name](simulation, command);
   }
-  await simulation.verify();
+  await simulation.verifyState();
 }
 
 async function saveAndRelaunch(simulation) {
@@ -84,7 +84,7 @@ it('agrees with the model through failed, delayed and interrupted storage calls'
   await fc.assert(
     fc.asyncProperty(commandsArbitrary, async (commands) => {
       const simulation = new Simulation();
-      await simulation.launch(INITIAL_ITEMS);
+      await simulation.launchStore(INITIAL_ITEMS);
       for (const command of commands) {
         await runCommand(simulation, command);
       }

@@ -69,7 +69,7 @@ export class DiaryModel {
     this.applyChanges(this.undoStack.pop()?.snapshot);
   }
 
-  erase() {
+  eraseContents() {
     this.applyFinalChanges(EMPTY_CONTENTS);
   }
 

@@ -27,5 +27,5 @@ export const environmentCommands = {
   },
 
   relaunch: (simulation, { index }) =>
-    simulation.launch(Object.fromEntries(simulation.gate.storage.items), index),
+    simulation.launchStore(Object.fromEntries(simulation.gate.storage.items), index),
 };

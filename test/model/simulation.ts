@@ -17,7 +17,7 @@ export class Simulation {
   }
 
   /** Kills the running store, if any, and opens `items`. The call at `failingCallIndex` fails once. */
-  async launch(items, failingCallIndex = -1) {
+  async launchStore(items, failingCallIndex = -1) {
     this.gate = createGatedStorage(items);
     this.task = null;
     this.hasListingFailed = false;
@@ -86,7 +86,7 @@ export class Simulation {
         this.task.mayFail = true;
         this.hasListingFailed ||= method === 'getAllKeys';
       }
-      await this.verify();
+      await this.verifyState();
     }
   }
 
@@ -107,7 +107,7 @@ export class Simulation {
   }
 
   /** Asserts with node:assert, which costs less than `expect` in a check that runs at every step. */
-  async verify() {
+  async verifyState() {
     await this.gate.waitForMicrotasks();
     this.updateTask();
     deepStrictEqual(this.getActualMemory(), this.getExpectedMemory());

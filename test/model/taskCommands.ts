@@ -59,7 +59,7 @@ export const taskCommands = {
           .map(({ date }) => getMonth(date));
       },
       onSuccess() {
-        model.erase();
+        model.eraseContents();
         expect([
           ...gate.storage.items.keys(),
           ...gate.pendingCalls.filter(({ method }) => method === 'setItem'),

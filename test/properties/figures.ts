@@ -1,3 +1,9 @@
+import {
+  CHART_WEEK_COUNTS,
+  getScoreSeries,
+  getServingsSeries,
+  getVarietySeries,
+} from '../../src/domain/chartData';
 import { getDayProgress } from '../../src/domain/dayProgress';
 import { getWeekVariety } from '../../src/domain/variety';
 import { getWeekProgress } from '../../src/domain/weekProgress';
@@ -9,6 +15,15 @@ export function getFigures(diary, date) {
     week: getWeekProgress(diary, date),
     variety: getWeekVariety(diary, date),
   };
+}
+
+/** Returns everything that Charts derives, for each range. */
+export function getChartFigures(diary) {
+  return CHART_WEEK_COUNTS.map((weekCount) => ({
+    servings: getServingsSeries(diary, weekCount),
+    variety: getVarietySeries(diary, weekCount),
+    scores: getScoreSeries(diary, weekCount),
+  }));
 }
 
 /** Returns every number in `value`, at any depth, with the name of its field. */

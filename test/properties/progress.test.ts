@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { getServingsSeries, getVarietySeries } from '../../src/domain/chartData';
 import { getCategoryProgress, getDayProgress } from '../../src/domain/dayProgress';
 import { listAllEntries } from '../../src/domain/entries';
 import { sumBy } from '../../src/domain/numbers';
@@ -7,7 +8,7 @@ import { getWeekVariety } from '../../src/domain/variety';
 import { getWeekProgress } from '../../src/domain/weekProgress';
 import { groupEntriesByMonth } from '../fakes/records';
 import { diaryAndDateArbitrary } from './arbitraries';
-import { getFigures, listNonFiniteNumbers, listNumbers } from './figures';
+import { getChartFigures, getFigures, listNonFiniteNumbers, listNumbers } from './figures';
 import { getRunParameters } from './runParameters';
 
 function assertForEveryDiary(assertProperty) {
@@ -133,5 +134,33 @@ it('leaves future entries out of every figure', () => {
     expect(getFigures(diary, date)).toEqual(
       getFigures({ ...diary, entriesByMonth: groupEntriesByMonth(elapsedEntries) }, date),
     );
+  });
+});
+
+describe('the charts', () => {
+  it('give only finite figures', () => {
+    assertForEveryDiary((diary) => {
+      expect(listNonFiniteNumbers(getChartFigures(diary))).toEqual([]);
+    });
+  });
+
+  it('show the servings of the current week that Week shows', () => {
+    assertForEveryDiary((diary) => {
+      const { rows } = getWeekProgress(diary, diary.currentDate);
+
+      expect(getServingsSeries(diary, 1).filter(({ value }) => value > 0)).toMatchObject(
+        rows
+          .filter((row) => row.totalServings > 0)
+          .map(({ category, totalServings }) => ({ category, value: totalServings })),
+      );
+    });
+  });
+
+  it('show the distinct foods of the current week that Week shows', () => {
+    assertForEveryDiary((diary) => {
+      expect(getVarietySeries(diary, 1).foodCount).toBe(
+        getWeekVariety(diary, diary.currentDate).categoryIdsByFoodId.size,
+      );
+    });
   });
 });

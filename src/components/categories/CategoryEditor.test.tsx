@@ -11,6 +11,7 @@ import {
 } from '../../../test/editorActions';
 import { appendCustomCategory, createBuiltInCategories, createEntry } from '../../../test/fakes/records';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { CATEGORY_ICON_NAMES } from '../../design-system';
 
 const CATEGORIES_WITH_SEEDS = appendCustomCategory(createBuiltInCategories());
 
@@ -223,6 +224,7 @@ it('names every icon', async () => {
 
   await pressControl('More icons');
 
+  expect(screen.getAllByRole('radio').length).toBeGreaterThan(CATEGORY_ICON_NAMES.length);
   expect(screen.queryAllByRole('radio', { name: /^[a-z]/ })).toEqual([]);
 });
 

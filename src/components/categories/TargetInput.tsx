@@ -1,7 +1,7 @@
-import { useState, type ComponentProps } from 'react';
+import { type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BaseTextInput, createThemedStyles, Text } from '../../design-system';
+import { BaseTextInput, createThemedStyles, Text, useFocusState } from '../../design-system';
 
 interface TargetInputProps extends Omit<ComponentProps<typeof BaseTextInput>, 'variant'> {
   value: string;
@@ -11,7 +11,7 @@ interface TargetInputProps extends Omit<ComponentProps<typeof BaseTextInput>, 'v
 /** A large number field that is as wide as its text. */
 export function TargetInput({ isInvalid, ...inputProps }: TargetInputProps) {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useFocusState(inputProps);
 
   return (
     <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid]}>
@@ -23,10 +23,9 @@ export function TargetInput({ isInvalid, ...inputProps }: TargetInputProps) {
         inputMode="decimal"
         enterKeyHint="done"
         selectTextOnFocus
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}
         {...inputProps}
+        {...focusHandlers}
       />
     </View>
   );

@@ -86,11 +86,11 @@ export function useCategoryForm(category?: Category) {
 
     /** Restoring replaces the creation of a category; an existing category's editor stays open. */
     restoreDuplicate(duplicateId: string): void {
-      const commit = () => updateCategory(duplicateId, RESTORE_CATEGORY_CHANGES);
+      const restoreDuplicate = () => updateCategory(duplicateId, RESTORE_CATEGORY_CHANGES);
       if (category) {
-        commit();
+        restoreDuplicate();
       } else {
-        editor.closeEditor({ commit });
+        editor.closeEditor({ commit: restoreDuplicate });
       }
     },
   };

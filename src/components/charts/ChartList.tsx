@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Text } from '../../design-system';
 import { findShortestRangeWithEntries, type ChartWeekCount } from '../../domain/chartData';
 import { useDiary, useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
-import type { DiaryState } from '../../store/types';
+import { hasStoredEntries } from '../../store/storageSlice';
 import { ScoreChart } from './ScoreChart';
 import { ServingsChart } from './ServingsChart';
 import { VarietyChart } from './VarietyChart';
@@ -13,11 +13,6 @@ import { VarietyChart } from './VarietyChart';
 interface ChartListProps {
   weekCount: ChartWeekCount;
   onSelectRange: (weekCount: ChartWeekCount) => void;
-}
-
-/** A month is stored only while it has entries, so an unloaded month counts without being read. */
-function hasStoredEntries({ entriesByMonth, unloadedMonths }: DiaryState): boolean {
-  return [unloadedMonths, ...Object.values(entriesByMonth)].some((record) => Object.keys(record).length > 0);
 }
 
 /** The three charts, or the empty state of the diary or of the range. */

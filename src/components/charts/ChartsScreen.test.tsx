@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { createDailyEntries, createExampleWeekEntries } from '../../../test/fakes/exampleWeek';
 import { createFakeStorage } from '../../../test/fakes/fakeStorage';
@@ -6,6 +7,7 @@ import { createEntry } from '../../../test/fakes/records';
 import { serializeDiary } from '../../../test/fakes/storedDiary';
 import { renderApp } from '../../../test/renderApp';
 import { getButton, getTab } from '../../../test/screenActions';
+import { PLOT_HEIGHT } from './chartLayout';
 
 /** The marks of a chart are hidden from screen readers. */
 const INCLUDE_MARKS = { includeHiddenElements: true };
@@ -113,6 +115,15 @@ describe('targets met', () => {
   });
 });
 
+const VEGETABLES_COLOR = '#468C40';
+
+/** Returns the rounded height of every view that is filled with `color`. */
+function listDrawnHeights(color) {
+  return screen.container
+    .queryAll((view) => StyleSheet.flatten(view.props.style)?.backgroundColor === color)
+    .map((view) => Math.round(StyleSheet.flatten(view.props.style).height));
+}
+
 describe('after a single + tap', () => {
   beforeEach(async () => {
     const { user } = await renderApp();
@@ -123,6 +134,7 @@ describe('after a single + tap', () => {
   it('draws the servings bars', () => {
     expect(getButton('Vegetables: 1 serving, 100% of the total')).toBeOnTheScreen();
     expect(screen.getByText('1 this week')).toBeOnTheScreen();
+    expect(listDrawnHeights(VEGETABLES_COLOR)).toContainEqual(PLOT_HEIGHT);
   });
 
   it('explains how to name foods', () => {

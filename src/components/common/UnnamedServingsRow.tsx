@@ -22,7 +22,7 @@ export function UnnamedServingsRow({
       icon="pencil"
       title={t('entries.unnamed.count', { count: servings, amount: formatNumber(servings) })}
       subtitle={t('entries.unnamed.hint')}
-      onPress={() => router.navigate({ pathname: '/name-foods', params: { ...range } })}
+      onPress={() => router.navigate({ pathname: '/assign-foods', params: { ...range } })}
     />
   );
 }

@@ -23,7 +23,7 @@ export function CategoryProgressCard({
   const portion = getDefaultPortion(category);
   const periodText = period === 'daily' && isCurrentDate ? t('entries.suffixToday') : '';
   const unmetText =
-    target > 0 ? t('entries.remaining', { amount: formatNumber(remainingServings) }) : t('entries.noGoal');
+    target > 0 ? t('entries.remaining', { amount: formatNumber(remainingServings) }) : t('entries.noTarget');
   const statusText = isMet ? t('entries.targetMet') : unmetText;
 
   return (

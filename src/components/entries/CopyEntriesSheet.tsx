@@ -57,7 +57,7 @@ function CopyEntriesForm({ date }: { date: LocalDate }) {
   return (
     <SheetLayout
       leading={<IconBadge icon="repeat" />}
-      title={t(date === currentDate ? 'today.repeatYesterday' : 'today.repeatPreviousDay')}
+      title={t(date === currentDate ? 'today.copyFromYesterday' : 'today.copyFromPreviousDay')}
       subtitle={formatLongDate(sourceDate)}
       data={groups}
       keyExtractor={(group) => group.category.id}

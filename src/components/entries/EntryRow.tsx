@@ -23,7 +23,7 @@ export function EntryRow({ entry }: { entry: Entry }) {
       <Card padded={false} style={styles.card}>
         <PressableSurface
           aria-label={[name, formatServings(entry.servings), ...details].join(', ')}
-          accessibilityHint={t(hasFood ? 'entries.editHint' : 'entries.nameFood')}
+          accessibilityHint={t(hasFood ? 'entries.editHint' : 'entries.assignFood')}
           onPress={() => openLogSheet({ categoryId: entry.categoryId, date: entry.date, entryId: entry.id })}
           style={styles.content}
         >
@@ -33,7 +33,7 @@ export function EntryRow({ entry }: { entry: Entry }) {
               <Text variant="caption" color="textSecondary">
                 {!hasFood && (
                   <Text variant="captionBold" color="primary">
-                    {t('entries.nameFood')}
+                    {t('entries.assignFood')}
                   </Text>
                 )}
                 {(hasFood ? details : ['', ...details]).join(' · ')}

@@ -8,7 +8,7 @@ import { getButton } from '../../../test/screenActions';
 it('assigns a food to an entry in one tap', async () => {
   const { user, storage } = await renderApp({
     entries: [createEntry({ date: '2027-01-12' })],
-    url: '/name-foods?startDate=2027-01-11&endDate=2027-01-17',
+    url: '/assign-foods?startDate=2027-01-11&endDate=2027-01-17',
   });
 
   await user.press(getButton('Broccoli'));
@@ -17,7 +17,7 @@ it('assigns a food to an entry in one tap', async () => {
 });
 
 it('rejects a range longer than 12 weeks', async () => {
-  await renderApp({ url: '/name-foods?startDate=2020-01-01&endDate=2027-01-17' });
+  await renderApp({ url: '/assign-foods?startDate=2020-01-01&endDate=2027-01-17' });
 
   expect(screen.getByText('This page is not here')).toBeOnTheScreen();
 });

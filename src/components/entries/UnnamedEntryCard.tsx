@@ -12,7 +12,7 @@ import { useEntryName } from '../common/useEntryName';
 import { useDayLabel } from './useDayLabel';
 import { useEntryDetails } from './useEntryDetails';
 
-function EntryNamingCard({ entry, category }: { entry: Entry; category: Category }) {
+function FoodAssignmentCard({ entry, category }: { entry: Entry; category: Category }) {
   const { formatServings } = useLocale();
   const { updateEntry } = useDiaryActions();
   const name = useEntryName()(entry);
@@ -42,7 +42,7 @@ function EntryNamingCard({ entry, category }: { entry: Entry; category: Category
 export function UnnamedEntryCard(reference: Pick<Entry, 'id' | 'date'>) {
   const entry = useDiaryState((state) => findIndexedEntry(state.entriesByMonth, reference)?.entry);
   const category = useDiaryState((state) => findCategory(state.categories, entry?.categoryId));
-  return entry && category && <EntryNamingCard entry={entry} category={category} />;
+  return entry && category && <FoodAssignmentCard entry={entry} category={category} />;
 }
 
 const styles = StyleSheet.create({

@@ -62,11 +62,11 @@ export function useFoodForm(initialDraft: FoodDraft, food?: Food) {
 
     /** Restoring replaces the creation of a food; an existing food's editor stays open. */
     restoreDuplicate(duplicateId: string): void {
-      const commit = () => updateFood(duplicateId, { archived: false });
+      const restoreDuplicate = () => updateFood(duplicateId, { archived: false });
       if (food) {
-        commit();
+        restoreDuplicate();
       } else {
-        editor.closeEditor({ commit });
+        editor.closeEditor({ commit: restoreDuplicate });
       }
     },
   };

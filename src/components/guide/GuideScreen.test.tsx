@@ -214,7 +214,7 @@ describe('variety ideas', () => {
   it('links the servings without a food to the page that names them', async () => {
     const { user, getPathname } = await renderApp({ url: '/guide?view=ideas', entries: [createEntry()] });
     await user.press(getButton(/^1 serving/));
-    expect(getPathname()).toBe('/name-foods');
+    expect(getPathname()).toBe('/assign-foods');
   });
 
   it('keeps the suggestions after one of them is logged', async () => {
@@ -226,7 +226,7 @@ describe('variety ideas', () => {
     expect(listSuggestionNames()).toEqual(suggestionNames);
   });
 
-  it('starts the written ideas with the category furthest behind', async () => {
+  it('starts the written ideas with the category furthest below expected', async () => {
     await renderApp({ url: '/guide?view=ideas', entries: createExampleWeekEntries() });
     expect(screen.getAllByRole('heading', { name: /^Ideas/ })[0]).toHaveTextContent('Ideas · Legumes');
   });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getLegalDocument } from '../../content/legal';
 import { ListGroup, ListRow } from '../../design-system';
 import { useLocale } from '../../providers/LocaleProvider';
-import { LEGAL_DOCUMENT_ICONS } from '../legal/LegalScreen';
+import { LEGAL_DOCUMENT_ICONS } from '../legal/legalDocumentIcons';
 import { openQuestions, openSources } from './guideNavigation';
 
 /** Links to the reference pages other than `currentPage`, and to the medical notice. */

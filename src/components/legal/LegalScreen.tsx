@@ -1,17 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { getLegalDocument, LEGAL_DOCUMENT_IDS, type LegalDocumentId } from '../../content/legal';
-import { Card, IconBadge, ScrollScreen, spacing, Text, type IconName } from '../../design-system';
+import { getLegalDocument, LEGAL_DOCUMENT_IDS } from '../../content/legal';
+import { Card, IconBadge, ScrollScreen, spacing, Text } from '../../design-system';
 import { useLocale } from '../../providers/LocaleProvider';
 import { BackHeader } from '../common/BackHeader';
 import { NotFoundScreen } from '../common/NotFoundScreen';
-
-export const LEGAL_DOCUMENT_ICONS: Record<LegalDocumentId, IconName> = {
-  'medical-notice': 'heart-pulse',
-  privacy: 'shield-check',
-  terms: 'file-text',
-};
+import { LEGAL_DOCUMENT_ICONS } from './legalDocumentIcons';
 
 export function LegalScreen() {
   const params = useLocalSearchParams<{ documentId: string }>();

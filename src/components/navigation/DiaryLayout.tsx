@@ -17,7 +17,7 @@ export function DiaryLayout() {
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="log" options={SHEET_OPTIONS} />
-      <Stack.Screen name="repeat" options={SHEET_OPTIONS} />
+      <Stack.Screen name="copy-entries" options={SHEET_OPTIONS} />
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { BrandMark, createThemedStyles } from '../../design-system';
+import { BrandMark, createThemedStyles, LOGO_PROGRESS_VALUES } from '../../design-system';
 import { getYearMonth } from '../../domain/dates';
 import { getCategoryProgress } from '../../domain/dayProgress';
 import type { Entry } from '../../domain/types';
@@ -11,7 +11,6 @@ import { ProgressRow } from '../common/ProgressRow';
 import { DEMO_CATEGORIES, DEMO_DATE } from './demoCategories';
 import { OnboardingSlide } from './OnboardingSlide';
 
-const OTHER_PROGRESS_VALUES = [0.7, 0.55, 1, 0.4, 1, 0.62, 0.82];
 const MAX_MARK_SIZE = 208;
 
 function getDemoProgress(servings: number) {
@@ -53,7 +52,10 @@ export function LoggingSlide() {
         progress && (
           <>
             <View style={styles.mark}>
-              <BrandMark size={markSize} progressValues={[progress.fillRatio, ...OTHER_PROGRESS_VALUES]} />
+              <BrandMark
+                size={markSize}
+                progressValues={[progress.fillRatio, ...LOGO_PROGRESS_VALUES.slice(1)]}
+              />
             </View>
             <View style={styles.row}>
               <ProgressRow progress={progress} onAdd={handleAdd} />

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, Text } from '../../design-system';
+import { WEEKDAYS } from '../../domain/dates';
 import { useLocale } from '../../providers/LocaleProvider';
 import { CategoryBadge } from '../common/CategoryBadge';
 import { GRID_CELL_HEIGHT, GridCell } from '../common/GridCell';
 import { DEMO_CATEGORIES } from './demoCategories';
 import { OnboardingSlide } from './OnboardingSlide';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** Fill ratios from Monday to Friday, one row per demo category. */

@@ -11,17 +11,22 @@ async function openNoticeSlide(schedulerSettings) {
   const { user, storage } = await renderApp({
     services: { storage: createFakeStorage(), reminderScheduler: scheduler },
   });
-  async function press(role, name) {
+  async function pressByRole(role, name) {
     await user.press(screen.getByRole(role, { name }));
     await advanceTime();
   }
-  await press('button', 'Next');
-  await press('button', 'Next');
+  await pressByRole('button', 'Next');
+  await pressByRole('button', 'Next');
   async function finishOnboarding() {
-    await press('checkbox', 'I understand');
-    await press('button', 'Continue');
+    await pressByRole('checkbox', 'I understand');
+    await pressByRole('button', 'Continue');
   }
-  return { scheduler, storage, finishOnboarding, toggleReminder: () => press('switch', 'Daily reminder') };
+  return {
+    scheduler,
+    storage,
+    finishOnboarding,
+    toggleReminder: () => pressByRole('switch', 'Daily reminder'),
+  };
 }
 
 it('starts off and requests nothing', async () => {

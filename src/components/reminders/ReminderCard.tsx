@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, sizes, spacing, Switch, Text } from '../../design-system';
-import { WEEKDAYS } from '../../domain/reminders';
+import { WEEKDAYS } from '../../domain/dates';
 import type { Reminder } from '../../domain/types';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
 import { isReminderActive } from '../../store/remindersSlice';

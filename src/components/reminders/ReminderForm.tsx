@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormScreen, ListGroup, ListRow, SwitchRow, TextField } from '../../design-system';
-import { getNameLength } from '../../domain/names';
+import { Button, FormScreen, ListGroup, ListRow, SwitchRow } from '../../design-system';
 import {
   haveEqualFields,
   isValidReminder,
@@ -13,6 +12,7 @@ import {
 import { useDiaryActions } from '../../providers/DiaryProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { BackHeader } from '../common/BackHeader';
+import { LimitedTextField } from '../common/LimitedTextField';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { TimeField } from './TimeField';
 import { useNextOccurrenceText } from './useNextOccurrenceText';
@@ -34,7 +34,7 @@ export function ReminderForm({ reminderId, initialFields }: ReminderFormProps) {
   const closeEditor = useDiscardConfirmation(!haveEqualFields(fields, initialFields));
   const { name } = useReminderText(initialFields);
   const nextOccurrenceText = useNextOccurrenceText(fields);
-  const { hasNoWeekday, isLabelTooLong } = validateReminder(fields);
+  const { hasNoWeekday } = validateReminder(fields);
 
   function updateFields(changes: Partial<ReminderFields>): void {
     setFields((currentFields) => ({ ...currentFields, ...changes }));
@@ -71,16 +71,12 @@ export function ReminderForm({ reminderId, initialFields }: ReminderFormProps) {
         error={hasNoWeekday ? t('reminders.editor.noWeekday') : undefined}
         onChange={(weekdays) => updateFields({ weekdays })}
       />
-      <TextField
+      <LimitedTextField
         label={t('reminders.editor.label')}
         value={fields.label}
         placeholder={t('reminders.defaultLabel')}
-        counter={`${getNameLength(fields.label)} / ${MAX_REMINDER_LABEL_LENGTH}`}
+        lengthLimit={MAX_REMINDER_LABEL_LENGTH}
         helperText={t('reminders.editor.labelHelp')}
-        error={
-          isLabelTooLong ? t('reminders.editor.labelTooLong', { max: MAX_REMINDER_LABEL_LENGTH }) : undefined
-        }
-        returnKeyType="done"
         onChangeText={(label) => updateFields({ label })}
       />
       <ListGroup>

@@ -18,13 +18,13 @@ async function renderReminders({
 } = {}) {
   const scheduler = createFakeReminderScheduler({ permissionStatus: 'granted', ...schedulerSettings });
   const app = await renderApp({ url, reminders, services: { reminderScheduler: scheduler } });
-  async function press(role, name) {
+  async function pressByRole(role, name) {
     await app.user.press(screen.getByRole(role, { name }));
     await advanceTime();
   }
   // Launch has rebuilt once.
   const countLaterRebuilds = () => scheduler.calls.filter((method) => method === 'cancelAll').length - 1;
-  return { ...app, scheduler, press, countLaterRebuilds };
+  return { ...app, scheduler, pressByRole, countLaterRebuilds };
 }
 
 describe('the list', () => {
@@ -45,18 +45,18 @@ describe('the list', () => {
   });
 
   it('cancels a reminder that is switched off', async () => {
-    const { press, scheduler } = await renderReminders();
+    const { pressByRole, scheduler } = await renderReminders();
 
-    await press('switch', /^After lunch/);
+    await pressByRole('switch', /^After lunch/);
 
     expect(scheduler.scheduledNotifications).toMatchObject([{ time: '20:00' }]);
   });
 
   it('saves a reminder as disabled and shows an error when scheduling throws', async () => {
     const reminders = [{ ...lunchReminder, enabled: false }];
-    const { press, storage } = await renderReminders({ reminders, failingMethods: ['schedule'] });
+    const { pressByRole, storage } = await renderReminders({ reminders, failingMethods: ['schedule'] });
 
-    await press('switch', /^After lunch/);
+    await pressByRole('switch', /^After lunch/);
 
     expect(screen.getByText(/could not be scheduled/)).toBeOnTheScreen();
     expect(readStoredData(storage, 'gajo/reminders')).toMatchObject([
@@ -65,13 +65,13 @@ describe('the list', () => {
   });
 
   it('completes a failed cancellation with Retry', async () => {
-    const { press, scheduler } = await renderReminders({
+    const { pressByRole, scheduler } = await renderReminders({
       reminders: [lunchReminder],
       failingMethods: ['cancel'],
     });
-    await press('switch', /^After lunch/);
+    await pressByRole('switch', /^After lunch/);
 
-    await press('button', 'Retry');
+    await pressByRole('button', 'Retry');
 
     expect(scheduler.scheduledNotifications).toEqual([]);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -80,9 +80,9 @@ describe('the list', () => {
 
 describe('exact timing', () => {
   it('rebuilds after the grant', async () => {
-    const { press, countLaterRebuilds } = await renderReminders({ exactAlarmStatus: 'denied' });
+    const { pressByRole, countLaterRebuilds } = await renderReminders({ exactAlarmStatus: 'denied' });
 
-    await press('button', 'Exact timing');
+    await pressByRole('button', 'Exact timing');
 
     expect(countLaterRebuilds()).toBe(1);
     expect(screen.getByText('On. Reminders arrive on the minute.')).toBeOnTheScreen();
@@ -158,8 +158,8 @@ describe('a tap on a notification', () => {
   });
 
   it('opens Today from a page above another tab', async () => {
-    const { scheduler, press } = await renderReminders({ url: '/settings' });
-    await press('button', 'Reminders');
+    const { scheduler, pressByRole } = await renderReminders({ url: '/settings' });
+    await pressByRole('button', 'Reminders');
 
     await act(() => scheduler.tapNotification());
     await advanceTime();
@@ -168,8 +168,8 @@ describe('a tap on a notification', () => {
   });
 
   it('returns from a past day to the current date', async () => {
-    const { scheduler, press } = await renderReminders({ url: '/' });
-    await press('button', 'Previous day');
+    const { scheduler, pressByRole } = await renderReminders({ url: '/' });
+    await pressByRole('button', 'Previous day');
 
     await act(() => scheduler.tapNotification());
 

@@ -11,7 +11,8 @@ import {
   sizes,
   spacing,
 } from '../../design-system';
-import { findWeekdayPreset, toggleWeekday, WEEKDAY_PRESETS, WEEKDAYS } from '../../domain/reminders';
+import { WEEKDAYS } from '../../domain/dates';
+import { findWeekdayPreset, toggleWeekday, WEEKDAY_PRESETS } from '../../domain/reminders';
 import { useLocale } from '../../providers/LocaleProvider';
 import { WeekdayCircle } from './WeekdayCircle';
 

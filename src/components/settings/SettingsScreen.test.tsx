@@ -88,14 +88,23 @@ describe('the erase page', () => {
     expect(screen.getByText('That does not match ERASE.')).toBeOnTheScreen();
   });
 
-  it('reports a failed erase and succeeds on the retry', async () => {
-    const { user, storage } = await renderApp({ url: '/erase' });
-    storage.failCalls({ method: 'multiRemove' }, 1);
-    await user.type(screen.getByLabelText('Type ERASE to confirm'), 'erase');
-
-    await user.press(screen.getByRole('button', { name: 'Erase everything' }));
+  async function failErase() {
+    const app = await renderApp({ url: '/erase' });
+    app.storage.failCalls({ method: 'multiRemove' }, 1);
+    await app.user.type(screen.getByLabelText('Type ERASE to confirm'), 'erase');
+    await app.user.press(screen.getByRole('button', { name: 'Erase everything' }));
     await advanceTime();
+    return app;
+  }
+
+  it('reports a failed erase', async () => {
+    await failErase();
+
     expect(screen.getByText(/^The erase did not finish/)).toBeOnTheScreen();
+  });
+
+  it('erases on the retry after a failure', async () => {
+    const { user, storage } = await failErase();
 
     await user.press(screen.getByRole('button', { name: 'Erase everything' }));
     await advanceTime();

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getLegalDocument, type LegalDocumentId } from '../../content/legal';
 import { BrandMark, LargeTitle, ListGroup, ListRow, ScrollScreen, spacing, Text } from '../../design-system';
 import { useLocale } from '../../providers/LocaleProvider';
-import { LEGAL_DOCUMENT_ICONS } from '../legal/LegalScreen';
+import { LEGAL_DOCUMENT_ICONS } from '../legal/legalDocumentIcons';
 import { AppearanceSection } from './AppearanceSection';
 import { DiarySection } from './DiarySection';
 

@@ -37,8 +37,8 @@ export function DayOverview({ date }: { date: LocalDate }) {
           <Button
             variant="tonal"
             icon="repeat"
-            label={t(date === diary.currentDate ? 'today.repeatYesterday' : 'today.repeatPreviousDay')}
-            onPress={() => router.navigate({ pathname: '/repeat', params: { date } })}
+            label={t(date === diary.currentDate ? 'today.copyFromYesterday' : 'today.copyFromPreviousDay')}
+            onPress={() => router.navigate({ pathname: '/copy-entries', params: { date } })}
             style={styles.copyButton}
           />
         </>

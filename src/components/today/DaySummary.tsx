@@ -80,7 +80,7 @@ export function DaySummary({ progress, date, currentDate }: DaySummaryProps) {
             'weekly',
             belowExpectedWeeklyRows,
             t(isCurrentWeek ? 'today.belowExpected' : 'today.belowExpectedThatWeek'),
-            t(isCurrentWeek ? 'today.weeklyOnTrack' : 'today.weeklyMet'),
+            t(isCurrentWeek ? 'today.weeklyMeetsExpected' : 'today.weeklyMet'),
           )}
         </View>
       )}

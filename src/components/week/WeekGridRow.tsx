@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, Text } from '../../design-system';
-import { isTargetMet, type CategoryWeek } from '../../domain/categoryWeek';
+import { type CategoryWeek } from '../../domain/categoryWeek';
 import { useLocale } from '../../providers/LocaleProvider';
 import { GridCell } from '../common/GridCell';
 
@@ -29,12 +29,12 @@ export function WeekGridRow({ row, totalText, description, labelWidth }: WeekGri
         </Text>
       </View>
       <View style={[styles.cells, isInline && styles.inlineCells]}>
-        {row.days.map(({ date, servings, target, fillRatio, isCounted, isScored }) => (
+        {row.days.map(({ date, servings, fillRatio, isMet, isCounted, isScored }) => (
           <View key={date} style={styles.cell}>
             <GridCell
               color={row.category.color}
               fillRatio={fillRatio}
-              hasCheck={row.period === 'daily' && isTargetMet(servings, target)}
+              hasCheck={isMet}
               countText={!isScored && servings > 0 ? formatNumber(servings) : undefined}
               isDisabled={!isCounted}
             />

@@ -42,13 +42,14 @@ describe('summary', () => {
     expect(screen.getByLabelText('2 different foods, 1 more than last week')).toBeOnTheScreen();
   });
 
-  it('opens the ideas for the category furthest behind', async () => {
+  it('opens the ideas for the category furthest below expected', async () => {
     const { user } = await renderWeek();
     expect(screen.getByText('3.5 to go, 4 days left. See ideas')).toBeOnTheScreen();
 
     await user.press(getButton('Room for legumes'));
 
     expect(screen.getByRole('radio', { name: 'Variety ideas' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Legumes' })).toBeChecked();
   });
 
   it('opens the page that names servings without a food', async () => {
@@ -56,7 +57,7 @@ describe('summary', () => {
 
     await user.press(getButton(/^2 servings/));
 
-    expect(getPathname()).toBe('/name-foods');
+    expect(getPathname()).toBe('/assign-foods');
   });
 });
 

@@ -9,7 +9,7 @@ interface BrandMarkProps {
   progressValues?: readonly number[];
 }
 
-const LOGO_PROGRESS_VALUES = [1, 0.7, 0.55, 1, 0.4, 1, 0.62, 0.82];
+export const LOGO_PROGRESS_VALUES = [1, 0.7, 0.55, 1, 0.4, 1, 0.62, 0.82];
 
 /** The citrus mark as artwork, in the first eight swatches. */
 export function BrandMark({ size, progressValues = LOGO_PROGRESS_VALUES }: BrandMarkProps) {

@@ -8,7 +8,7 @@ import type { IconName } from './iconRegistry';
 import { Text, type TextProps } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-interface CalloutProps extends Pick<TextProps, 'numberOfLines' | 'scaleRole'> {
+interface CalloutProps extends Pick<TextProps, 'scaleRole'> {
   message: string;
   title?: string;
   /** A screen reader speaks an `error` when it appears. */

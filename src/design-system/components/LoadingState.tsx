@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -15,7 +15,7 @@ import { Text } from './Text';
 const ROTATION_DURATION_MS = 2400;
 
 /** Grows to fill its parent, and centers the rotating citrus mark over `label`. */
-export function LoadingState({ label, style }: { label: string; style?: StyleProp<ViewStyle> }) {
+export function LoadingState({ label }: { label: string }) {
   const angle = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
 
@@ -24,7 +24,7 @@ export function LoadingState({ label, style }: { label: string; style?: StylePro
   }, [angle]);
 
   return (
-    <View accessible role="progressbar" aria-label={label} aria-busy style={[styles.container, style]}>
+    <View accessible role="progressbar" aria-label={label} aria-busy style={styles.container}>
       <Animated.View style={rotationStyle}>
         <BrandMark size={56} />
       </Animated.View>

@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../tokens/primitives';
 import type { Action } from './action';
 import { IconButton } from './IconButton';
-import type { IconName } from './iconRegistry';
 import { Text } from './Text';
 
 interface PageHeaderProps {
   title: string;
   /** A string is shown as a caption; an element is shown as it is. */
   subtitle?: ReactNode;
-  /** The round button at the start; its icon defaults to a back chevron. */
-  leadingAction?: Action & { icon?: IconName; disabled?: boolean };
+  /** The round back button at the start. */
+  leadingAction?: Action;
   trailing?: ReactNode;
 }
 
@@ -24,7 +23,7 @@ export function PageHeader({ title, subtitle, leadingAction, trailing }: PageHea
   return (
     <View style={styles.header}>
       <View style={{ width: sideWidth }}>
-        {leadingAction && <IconButton {...leadingAction} icon={leadingAction.icon ?? 'chevron-left'} />}
+        {leadingAction && <IconButton {...leadingAction} icon="chevron-left" />}
       </View>
       <View style={styles.titles}>
         <Text role="heading" variant="heading" scaleRole="control" align="center">

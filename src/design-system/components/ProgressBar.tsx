@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -15,7 +15,6 @@ interface ProgressBarProps {
   markerPosition?: number;
   /** The last part of `progress`, as a fraction of the full width, drawn in a stronger tone. */
   highlightedShare?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 function ProgressFill({ progress, fillColor }: { progress: number; fillColor: string }) {
@@ -34,12 +33,12 @@ function ProgressFill({ progress, fillColor }: { progress: number; fillColor: st
 }
 
 /** Decorative: show the count as text beside it. */
-export function ProgressBar({ progress, color, markerPosition, highlightedShare, style }: ProgressBarProps) {
+export function ProgressBar({ progress, color, markerPosition, highlightedShare }: ProgressBarProps) {
   const styles = useStyles();
   const { solid, strong, track } = useSwatchColors(color);
 
   return (
-    <View aria-hidden style={style}>
+    <View aria-hidden>
       <View style={[styles.track, { backgroundColor: track }]}>
         {highlightedShare !== undefined && (
           <ProgressFill progress={progress} fillColor={highlightedShare > 0 ? strong : solid} />

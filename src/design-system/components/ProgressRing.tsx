@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useSwatchColors } from '../theme/swatchColors';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorToken } from '../tokens/colors';
 import { clampProgress } from './clampProgress';
@@ -11,56 +10,46 @@ import { useSpringValue } from './useSpringValue';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+const SIZE = 36;
+const STROKE_WIDTH = 3.5;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH };
+
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
-  size?: number;
-  strokeWidth?: number;
-  /** Stored hex of a swatch. Defaults to the primary color. */
-  color?: string;
   /** Fills the inside of the ring. */
   fillColor?: ColorToken;
   /** Centered in the ring. */
   children?: ReactNode;
 }
 
-export function ProgressRing({
-  progress,
-  size = 36,
-  strokeWidth = 3.5,
-  color,
-  fillColor,
-  children,
-}: ProgressRingProps) {
+export function ProgressRing({ progress, fillColor, children }: ProgressRingProps) {
   const { colors } = useTheme();
-  const { solid } = useSwatchColors(color);
-  const center = size / 2;
-  const radius = center - strokeWidth / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: center, cy: center, r: radius, strokeWidth };
 
   const animatedProgress = useSpringValue(clampProgress(progress));
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - clampProgress(animatedProgress.get())),
+    strokeDashoffset: CIRCUMFERENCE * (1 - clampProgress(animatedProgress.get())),
     // A round line cap draws a dot at length 0.
     strokeOpacity: animatedProgress.get() > 0.01 ? 1 : 0,
   }));
 
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
+    <View style={styles.ring}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.startAtTop]}>
-        <Svg width={size} height={size}>
+        <Svg width={SIZE} height={SIZE}>
           <Circle
-            {...circleProps}
+            {...CIRCLE_PROPS}
             stroke={colors.surfaceVariant}
             fill={fillColor ? colors[fillColor] : 'none'}
           />
           <AnimatedCircle
-            {...circleProps}
-            stroke={solid}
+            {...CIRCLE_PROPS}
+            stroke={colors.primary}
             fill="none"
             strokeLinecap="round"
-            strokeDasharray={[circumference, circumference]}
+            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
             animatedProps={arcProps}
           />
         </Svg>
@@ -71,6 +60,6 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   startAtTop: { transform: [{ rotate: '-90deg' }] },
 });

@@ -23,8 +23,6 @@ interface RadialChartProps {
   /** Drawn clockwise from the top. With no segments, the chart shows neutral wedges. */
   segments: readonly RadialSegment[];
   size: number;
-  /** The accessible name. Without it, the chart is decorative. */
-  label?: string;
 }
 
 const VIEW_BOX = [-VIEW_BOX_SIZE / 2, -VIEW_BOX_SIZE / 2, VIEW_BOX_SIZE, VIEW_BOX_SIZE].join(' ');
@@ -72,12 +70,10 @@ function NeutralWedges() {
   });
 }
 
-/** The citrus mark: one wedge per segment, filled from the center outward. */
-export function RadialChart({ segments, size, label }: RadialChartProps) {
-  const isDecorative = label === undefined;
-
+/** The citrus mark: one wedge per segment, filled from the center outward. Decorative. */
+export function RadialChart({ segments, size }: RadialChartProps) {
   return (
-    <View role="img" accessible={!isDecorative} aria-hidden={isDecorative} aria-label={label}>
+    <View aria-hidden>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
         {segments.length === 0 && <NeutralWedges />}
         {segments.map(({ id, color, progress }, index) => (

@@ -28,24 +28,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Citrus from 'lucide-react-native/icons/citrus';
-import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Cookie from 'lucide-react-native/icons/cookie';
-import Copy from 'lucide-react-native/icons/copy';
 import Croissant from 'lucide-react-native/icons/croissant';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
-import Droplet from 'lucide-react-native/icons/droplet';
 import Drumstick from 'lucide-react-native/icons/drumstick';
 import Egg from 'lucide-react-native/icons/egg';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Fish from 'lucide-react-native/icons/fish';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Grape from 'lucide-react-native/icons/grape';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Hand from 'lucide-react-native/icons/hand';
 import HandFist from 'lucide-react-native/icons/hand-fist';
 import HandGrab from 'lucide-react-native/icons/hand-grab';
@@ -53,21 +48,16 @@ import HandHelping from 'lucide-react-native/icons/hand-helping';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
-import Leaf from 'lucide-react-native/icons/leaf';
 import LeafyGreen from 'lucide-react-native/icons/leafy-green';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
 import Milk from 'lucide-react-native/icons/milk';
 import Minus from 'lucide-react-native/icons/minus';
-import Moon from 'lucide-react-native/icons/moon';
 import Nut from 'lucide-react-native/icons/nut';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Ruler from 'lucide-react-native/icons/ruler';
 import Salad from 'lucide-react-native/icons/salad';
 import Sandwich from 'lucide-react-native/icons/sandwich';
 import Scale from 'lucide-react-native/icons/scale';
@@ -77,18 +67,13 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shrimp from 'lucide-react-native/icons/shrimp';
-import Shuffle from 'lucide-react-native/icons/shuffle';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Soup from 'lucide-react-native/icons/soup';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sprout from 'lucide-react-native/icons/sprout';
-import Sun from 'lucide-react-native/icons/sun';
 import Target from 'lucide-react-native/icons/target';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wheat from 'lucide-react-native/icons/wheat';
 import X from 'lucide-react-native/icons/x';
@@ -148,15 +133,10 @@ export const ICONS = {
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-question-mark': CircleQuestionMark,
-  clock: Clock,
-  copy: Copy,
-  droplet: Droplet,
   ellipsis: Ellipsis,
-  'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
   'file-text': FileText,
-  'grip-vertical': GripVertical,
   hand: Hand,
   'hand-fist': HandFist,
   'hand-grab': HandGrab,
@@ -164,34 +144,24 @@ export const ICONS = {
   'heart-pulse': HeartPulse,
   info: Info,
   languages: Languages,
-  leaf: Leaf,
   lightbulb: Lightbulb,
-  'list-checks': ListChecks,
-  lock: Lock,
   minus: Minus,
-  moon: Moon,
   pencil: Pencil,
   plus: Plus,
   pointer: Pointer,
   repeat: Repeat,
   'rotate-ccw': RotateCcw,
-  ruler: Ruler,
   scale: Scale,
   search: Search,
   'search-x': SearchX,
   settings: Settings,
   share: Share,
   'shield-check': ShieldCheck,
-  shuffle: Shuffle,
-  'sliders-horizontal': SlidersHorizontal,
   smartphone: Smartphone,
-  sparkles: Sparkles,
-  sun: Sun,
   target: Target,
   'thumbs-up': ThumbsUp,
   trash: Trash,
   'triangle-alert': TriangleAlert,
-  'undo-2': Undo2,
   x: X,
 };
 

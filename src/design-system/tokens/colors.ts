@@ -31,7 +31,6 @@ export const lightColors = {
   onSnackbar: '#F7F3EA',
   snackbarAction: '#9FD0B4',
   snackbarChip: '#3B3F34',
-  scrim: '#00000066',
   shadow: '#1F211C47',
 };
 
@@ -63,6 +62,5 @@ export const darkColors: Colors = {
   onSnackbar: '#F7F3EA',
   snackbarAction: '#B2DEC5',
   snackbarChip: '#53584A',
-  scrim: '#00000099',
   shadow: '#00000080',
 };
