@@ -41,12 +41,6 @@ export function AddButton({
     scale.set(withTiming(PRESSED_SCALE, { duration: motion.durations.short }));
   }
 
-  function handlePressOut() {
-    scale.set(withSpring(1, motion.springs.press));
-    // The press of this release follows in the same task; a later accessibility click must count.
-    setTimeout(() => (isLongPressRef.current = false));
-  }
-
   function handleLongPress() {
     isLongPressRef.current = true;
     onLongPress?.();
@@ -57,6 +51,8 @@ export function AddButton({
     if (!isLongPressRef.current) {
       onPress();
     }
+    // An accessibility click has no press-in to reset the flag.
+    isLongPressRef.current = false;
   }
 
   const longPressGesture = useLongPressGesture({
@@ -76,7 +72,7 @@ export function AddButton({
         onAccessibilityAction={() => onLongPress?.()}
         onPress={handlePress}
         onPressIn={handlePressIn}
-        onPressOut={handlePressOut}
+        onPressOut={() => scale.set(withSpring(1, motion.springs.press))}
       >
         <Animated.View
           style={[styles.circle, { backgroundColor: variant === 'solid' ? solid : track }, scaleStyle]}
