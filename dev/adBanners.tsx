@@ -19,3 +19,8 @@ export function AdPlaceholder() {
 export function FailedAd() {
   return <View style={{ height: 0 }} />;
 }
+
+/** Throws during render, to show the error boundary. */
+export function CrashingAd(): never {
+  throw new Error('scenario crash: injected render failure');
+}

@@ -14,10 +14,12 @@ import {
 } from '../test/fakes/records';
 import { createReminder } from '../test/fakes/reminderRecords';
 import { serializeDiary, type DiaryContents } from '../test/fakes/storedDiary';
-import { AdPlaceholder, FailedAd } from './adBanners';
+import { AdPlaceholder, CrashingAd, FailedAd } from './adBanners';
 import { createSampleEntries } from './sampleDiary';
 
 const CURRENT_MONTH_KEY = 'gajo/entries/2027-01';
+const OLDEST_MONTH_KEY = 'gajo/entries/2026-09';
+const SLOW_READ_DELAY_MS = 10_000;
 const CUSTOM_CATEGORY_COUNT = 16;
 
 const SAMPLE_REMINDERS = [
@@ -121,6 +123,12 @@ const SCENARIOS: Record<string, () => Partial<Services> & Pick<Services, 'storag
       failingMethods: ['schedule'],
     }),
   }),
+  'slow-storage': () => {
+    const storage = createStorage();
+    storage.delayCalls({ method: 'getItem', key: OLDEST_MONTH_KEY }, SLOW_READ_DELAY_MS);
+    return { storage };
+  },
+  crash: () => ({ storage: createStorage(), AdBanner: CrashingAd }),
   'corrupt-data': () => {
     const storage = createStorage();
     storage.items.set(CURRENT_MONTH_KEY, '{"version":1,"data":{"2027-01');

@@ -76,6 +76,11 @@ captureScreen('day-entries-deleted', {
 });
 captureScreen('day-entries-empty', { url: '/entries/legumes' });
 captureScreen('assign-foods', { url: '/assign-foods?startDate=2027-01-11&endDate=2027-01-17' });
+captureScreen('loading', {
+  url: '/assign-foods?startDate=2026-09-21&endDate=2026-09-27',
+  scenario: 'slow-storage',
+});
+captureScreen('crash', { scenario: 'crash' });
 captureScreen('not-found', { url: '/missing' });
 captureScreen('write-failed-on-page', {
   url: '/entries/fruits',

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, HorizontalScroller, spacing } from '../../design-system';
+import { Chip, HorizontalScroller, spacing, useTheme } from '../../design-system';
 import type { Category, Entry } from '../../domain/types';
 import { useLocale } from '../../providers/LocaleProvider';
 import { openLogSheet } from './openLogSheet';
@@ -18,21 +19,30 @@ interface FrequentFoodChipsProps {
 export function FrequentFoodChips({ category, entry, variant, onSelectFood }: FrequentFoodChipsProps) {
   const { t } = useTranslation();
   const { getFoodName } = useLocale();
+  const backgroundColor = useTheme().colors[variant === 'snackbar' ? 'snackbar' : 'surface'];
   const frequentFoods = useFrequentFoods(category);
 
   return (
     <View style={styles.line}>
-      <HorizontalScroller style={styles.foods}>
-        {frequentFoods.map((food) => (
-          <Chip
-            key={food.id}
-            variant={variant}
-            label={getFoodName(food)}
-            selected={food.id === entry.foodId}
-            onPress={() => onSelectFood(food.id === entry.foodId ? null : food.id)}
-          />
-        ))}
-      </HorizontalScroller>
+      <View style={styles.foods}>
+        <HorizontalScroller style={styles.scroller}>
+          {frequentFoods.map((food) => (
+            <Chip
+              key={food.id}
+              variant={variant}
+              label={getFoodName(food)}
+              selected={food.id === entry.foodId}
+              onPress={() => onSelectFood(food.id === entry.foodId ? null : food.id)}
+            />
+          ))}
+        </HorizontalScroller>
+        <LinearGradient
+          colors={[`${backgroundColor}00`, backgroundColor]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={styles.fade}
+        />
+      </View>
       <Chip
         variant={variant}
         label={t('common.undo.otherFood')}
@@ -43,7 +53,9 @@ export function FrequentFoodChips({ category, entry, variant, onSelectFood }: Fr
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing[2] },
+  line: { flexDirection: 'row', gap: spacing[1] },
   // The foods scroll, and the last chip stays in view.
-  foods: { flexShrink: 1, marginEnd: 0 },
+  foods: { flexShrink: 1 },
+  scroller: { marginEnd: 0 },
+  fade: { position: 'absolute', top: 0, bottom: 0, end: -1, width: spacing[5], pointerEvents: 'none' },
 });

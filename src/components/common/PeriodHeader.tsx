@@ -46,7 +46,7 @@ export function PeriodHeader({
   return (
     <View style={[styles.header, { paddingTop }, !isCurrentPeriod && styles.pastPeriod]}>
       <PageHeader
-        title={isCurrentPeriod ? currentTitle : periodText}
+        title={isCurrentPeriod ? currentTitle : periodText.charAt(0).toUpperCase() + periodText.slice(1)}
         subtitle={isCurrentPeriod ? periodText : returnLink}
         leadingAction={previousAction}
         trailing={<IconButton icon="chevron-right" disabled={isCurrentPeriod} {...nextAction} />}

@@ -68,7 +68,7 @@ export function CategoryProgressCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing[5], paddingTop: spacing[5], paddingBottom: spacing[2] },
+  card: { paddingHorizontal: spacing[5], paddingTop: spacing[5], paddingBottom: spacing[1] },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing[3], marginBottom: spacing[3] },
   figures: {
     flex: 1,
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   },
   note: { marginTop: spacing[3] },
   reference: { flexDirection: 'row', alignItems: 'center', gap: spacing[2], minHeight: sizes.touchTarget },
-  referenceText: { flex: 1 },
+  referenceText: { flex: 1, paddingVertical: spacing[3] },
 });

@@ -38,10 +38,11 @@ export function FoodChoiceRow({ food, currentCategoryId, isSelected, onSelect }:
     >
       {isSelected && <Icon name="check" size={18} color="primary" />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textPrimary'}>
+        <Text variant="bodyStrong" style={styles.text} color={isSelected ? 'primary' : 'textPrimary'}>
           {getFoodName(food)}
         </Text>
         <Text
+          style={styles.text}
           variant={otherCategory ? 'captionBold' : 'caption'}
           color={otherCategory ? 'primary' : 'textSecondary'}
         >
@@ -61,6 +62,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing[2],
     paddingHorizontal: spacing[4],
   },
+  text: { maxWidth: '100%' },
   texts: {
     flex: 1,
     flexDirection: 'row',

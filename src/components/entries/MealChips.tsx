@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, HorizontalScroller } from '../../design-system';
+import { Chip, ChipGroup } from '../../design-system';
 import { MEALS, type Meal } from '../../domain/types';
 
 interface MealChipsProps {
@@ -15,7 +15,7 @@ interface MealChipsProps {
 export function MealChips({ value, onChange, meals = MEALS, nullLabel }: MealChipsProps) {
   const { t } = useTranslation();
   return (
-    <HorizontalScroller role="radiogroup" aria-label={t('entries.sheet.meal')}>
+    <ChipGroup role="radiogroup" aria-label={t('entries.sheet.meal')}>
       {nullLabel !== undefined && (
         <Chip role="radio" label={nullLabel} selected={value === null} onPress={() => onChange(null)} />
       )}
@@ -28,6 +28,6 @@ export function MealChips({ value, onChange, meals = MEALS, nullLabel }: MealChi
           onPress={() => onChange(meal === value ? null : meal)}
         />
       ))}
-    </HorizontalScroller>
+    </ChipGroup>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Callout, createThemedStyles } from '../../design-system';
+import { Callout, createThemedStyles, useFontScale } from '../../design-system';
 import { useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
 
 const PAGE_HEADER_HEIGHT = 56;
@@ -17,6 +17,7 @@ export function StorageBannerLayout({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const headerHeight = PAGE_HEADER_HEIGHT * useFontScale('compact');
   const isOverlay = usePathname() === '/';
   const hasWriteFailed = useDiaryState((state) => state.hasWriteFailed);
   const hasRecoveredData = useDiaryState((state) => state.recoveredKeys.length > 0);
@@ -30,9 +31,7 @@ export function StorageBannerLayout({ children }: { children: ReactNode }) {
         <View
           style={[
             styles.banners,
-            isOverlay
-              ? [styles.overlay, { top: insets.top + PAGE_HEADER_HEIGHT }]
-              : { marginTop: insets.top },
+            isOverlay ? [styles.overlay, { top: insets.top + headerHeight }] : { marginTop: insets.top },
           ]}
         >
           {hasWriteFailed && (
