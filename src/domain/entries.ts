@@ -44,6 +44,20 @@ export function isEntryAvailable(
   );
 }
 
+/** Returns those of `sourceEntries` that `existingEntries` already hold. Each existing entry matches at most one. */
+export function listAlreadyCopiedEntries(
+  sourceEntries: readonly Entry[],
+  existingEntries: readonly Entry[],
+): Entry[] {
+  const unmatchedEntries = new Set(existingEntries);
+  return sourceEntries.filter(({ categoryId, foodId, meal }) => {
+    const match = [...unmatchedEntries].find(
+      (entry) => entry.categoryId === categoryId && entry.foodId === foodId && entry.meal === meal,
+    );
+    return match !== undefined && unmatchedEntries.delete(match);
+  });
+}
+
 export function getEntriesOnDate(entriesByMonth: EntriesByMonth, date: LocalDate): readonly Entry[] {
   return entriesByMonth[getYearMonth(date)]?.[date] ?? NO_ENTRIES;
 }

@@ -20,7 +20,7 @@ export interface FoodSuggestion {
 export interface SuggestionOptions {
   /** Lists of food ids, preferred list first, that follow the user's history. Each list rotates daily. */
   fallbackFoodIdLists: readonly (readonly string[])[];
-  /** Limits the suggestions to one category, which may be hidden. Defaults to every visible category. */
+  /** Limits the suggestions to one category, which may be hidden. Defaults to every visible category but water. */
   categoryId?: string;
 }
 
@@ -72,7 +72,9 @@ export function suggestFoods(
   }
 
   return sortCategoriesByShortfall(diary)
-    .filter((category) => (categoryId ? category.id === categoryId : isCategoryVisible(category)))
+    .filter((category) =>
+      categoryId ? category.id === categoryId : isCategoryVisible(category) && category.id !== 'water',
+    )
     .flatMap((category) => listCandidates(category).map((food, rank) => ({ food, category, rank })))
     .sort((first, second) => first.rank - second.rank)
     .slice(0, MAX_SUGGESTION_COUNT)

@@ -63,7 +63,7 @@ export function VarietyChart({ weekCount }: { weekCount: ChartWeekCount }) {
     <ChartCard title={title} total={{ value: series.foodCount, weekCount }} footer={footer}>
       <ChartPlot {...selectionProps} columnWidth={columnWidth}>
         <CategoryBars
-          bars={bars.map((bar) => (bar.range.startDate > diary.currentDate ? null : bar.categoryCounts))}
+          bars={bars.map((bar) => (bar.foodCount > 0 ? bar.categoryCounts : null))}
           columnWidth={columnWidth}
         />
       </ChartPlot>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { getPresetText, presets } from '../../content/presets';
 import { getCategoryProgress } from '../../domain/dayProgress';
 import type { Category, Entry } from '../../domain/types';
-import { useDiary } from '../../providers/DiaryProvider';
+import { useDiary, useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
+import { getSelectedDate } from '../../store/dateSlice';
 import type { UndoRecord } from '../../store/undoSlice';
 import { useEntryName } from './useEntryName';
 import { useProgressText } from './useProgressText';
@@ -26,6 +27,7 @@ export function useUndoMessage(record: UndoRecord): UndoMessage {
   const { t } = useTranslation();
   const { language } = useLocale();
   const diary = useDiary();
+  const selectedDate = useDiaryState(getSelectedDate);
   const getEntryName = useEntryName();
   const getProgressText = useProgressText();
 
@@ -60,8 +62,10 @@ export function useUndoMessage(record: UndoRecord): UndoMessage {
       }
       const { name, fraction, spoken } = getProgressText(progress);
       const foodName = entry.foodId === null ? undefined : getEntryName(entry);
+      // The Guide logs to the current date even while Today shows a past day.
+      const isOnOtherDate = entry.date === diary.currentDate && entry.date !== selectedDate;
       return {
-        text: `${name} ${fraction}`,
+        text: isOnOtherDate ? `${t('common.today')}: ${name} ${fraction}` : `${name} ${fraction}`,
         detail: foodName ?? t('common.undo.whichFood'),
         announcement: foodName ? `${spoken}, ${foodName}` : spoken,
         addition: { category: progress.category, entry },

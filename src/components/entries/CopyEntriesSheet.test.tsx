@@ -69,3 +69,13 @@ it('leaves an entry of a hidden category unchecked', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Water' })).not.toBeChecked();
 });
+
+it('leaves unchecked as many equal entries as the day already has', async () => {
+  const { user, storage } = await openSheet(
+    [date, date, CURRENT_DATE].map((entryDate) => createEntry({ date: entryDate, foodId: 'carrot' })),
+  );
+
+  await user.press(getButton('Add 1 entry'));
+
+  expect(listCopiedFoodIds(storage)).toEqual(['carrot', 'carrot']);
+});

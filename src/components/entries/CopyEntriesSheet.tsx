@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, CheckboxRow, EmptyState, IconBadge, ListGroup, spacing } from '../../design-system';
 import { addCalendarDays } from '../../domain/dates';
-import { getEntriesOnDate, isEntryAvailable } from '../../domain/entries';
+import { getEntriesOnDate, isEntryAvailable, listAlreadyCopiedEntries } from '../../domain/entries';
 import { MEALS, type DateRange, type Entry, type LocalDate, type Meal } from '../../domain/types';
 import { useDiary, useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
@@ -32,9 +32,12 @@ function CopyEntriesForm({ date }: { date: LocalDate }) {
 
   const sourceDate = getCopyRange(date).startDate;
   const sourceEntries = getEntriesOnDate(entriesByMonth, sourceDate);
-  // An entry of a hidden food or category is copied only on request.
+  const copiedEntries = listAlreadyCopiedEntries(sourceEntries, getEntriesOnDate(entriesByMonth, date));
+  // A second copy, or an entry of a hidden food or category, is added only on request.
   const [uncheckedIds, setUncheckedIds] = useState(() =>
-    sourceEntries.filter((entry) => !isEntryAvailable(entry, categories, foodsById)).map((entry) => entry.id),
+    sourceEntries
+      .filter((entry) => copiedEntries.includes(entry) || !isEntryAvailable(entry, categories, foodsById))
+      .map((entry) => entry.id),
   );
   const usedMeals = MEALS.filter((meal) => sourceEntries.some((entry) => entry.meal === meal));
   const groups = categories
@@ -48,6 +51,12 @@ function CopyEntriesForm({ date }: { date: LocalDate }) {
   const listedEntries = groups.flatMap((group) => group.entries);
   const checkedEntries = listedEntries.filter((entry) => !uncheckedIds.includes(entry.id));
   const hasCheckedEntries = checkedEntries.length > 0;
+
+  function getSubtitle(entry: Entry): string | undefined {
+    const mealText = entry.meal && t(`common.meals.${entry.meal}`);
+    const copiedText = copiedEntries.includes(entry) && t('entries.copy.alreadyCopied');
+    return [mealText, copiedText].filter(Boolean).join(' · ') || undefined;
+  }
 
   function setEntriesChecked(entries: readonly Entry[], isChecked: boolean): void {
     const ids = entries.map((entry) => entry.id);
@@ -77,7 +86,7 @@ function CopyEntriesForm({ date }: { date: LocalDate }) {
             <CheckboxRow
               key={entry.id}
               title={getEntryName(entry)}
-              subtitle={entry.meal ? t(`common.meals.${entry.meal}`) : undefined}
+              subtitle={getSubtitle(entry)}
               value={formatNumber(entry.servings)}
               checked={checkedEntries.includes(entry)}
               onCheckedChange={(isChecked) => setEntriesChecked([entry], isChecked)}

@@ -1,16 +1,13 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
 
 import { CardSegment, SearchField, SectionTitle, spacing, Text } from '../../design-system';
-import { findCategory } from '../../domain/categories';
 import { getCategoryProgress } from '../../domain/dayProgress';
-import type { Category, Entry, Food, LocalDate } from '../../domain/types';
-import { useDiary, useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
+import type { Food } from '../../domain/types';
+import { useDiary } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
-import type { EntryFields } from '../../store/entriesSlice';
 import { CategoryBadge } from '../common/CategoryBadge';
-import { useLogActions } from '../common/useLogActions';
 import { useProgressText } from '../common/useProgressText';
 import { CreateFoodRow } from './CreateFoodRow';
 import { EntryFormFooter } from './EntryFormFooter';
@@ -20,61 +17,28 @@ import { MealChips } from './MealChips';
 import { ServingsStepper } from './ServingsStepper';
 import { SheetLayout } from './SheetLayout';
 import { useDayLabel } from './useDayLabel';
-import { useFoodChoices } from './useFoodChoices';
+import { useEntryDraft, type EntryDraftOptions } from './useEntryDraft';
 import { useSheetSubmit } from './useSheetSubmit';
 
-const DEFAULT_FIELDS: EntryFields = { foodId: null, servings: 1, meal: null };
-
-interface EntryFormProps {
-  initialCategory: Category;
-  date: LocalDate;
-  /** The entry to edit; undefined for a new one. */
-  entry: Entry | undefined;
-}
-
-export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
+export function EntryForm({ initialCategory, date, entry }: EntryDraftOptions) {
   const { t } = useTranslation();
   const { getCategoryName } = useLocale();
   const getProgressText = useProgressText();
   const dayLabel = useDayLabel(date);
   const windowHeight = useWindowDimensions().height;
   const diary = useDiary();
-  const { updateEntry, assignFoodToEntry } = useDiaryActions();
-  const { addEntry } = useLogActions();
   const submitSheet = useSheetSubmit(date);
   const listRef = useRef<FlatList<Food>>(null);
   const searchOffsetRef = useRef(0);
 
-  const [category, setCategory] = useState(initialCategory);
-  const [{ foodId, servings, meal }, setFields] = useState<EntryFields>(entry ?? DEFAULT_FIELDS);
-  const [query, setQuery] = useState('');
-  const food = useDiaryState((state) => (foodId === null ? undefined : state.foodsById.get(foodId)));
-  const { foods, isSearching } = useFoodChoices(category.id, query);
+  const draft = useEntryDraft({ initialCategory, date, entry });
+  const { category, food, fields, foods, query, isSearching } = draft;
   const progress = getCategoryProgress(diary, category.id, date);
-  const fields = { categoryId: category.id, foodId: food?.id ?? null, servings, meal };
 
-  /** A search result from another category moves the entry to that category, until it is deselected. */
-  function selectFood(selectedFood: Food): void {
-    const isDeselected = selectedFood.id === foodId && !isSearching;
-    setFields({ ...fields, foodId: isDeselected ? null : selectedFood.id });
-    if (isDeselected) {
-      setCategory(initialCategory);
-    } else if (isSearching) {
-      setCategory(findCategory(diary.categories, selectedFood.categoryId) ?? category);
-    }
-    setQuery('');
+  function selectFood(pressedFood: Food): void {
+    draft.selectFood(pressedFood);
     Keyboard.dismiss();
     listRef.current?.scrollToOffset({ offset: 0 });
-  }
-
-  function saveEntry(): void {
-    if (!entry) {
-      addEntry(fields, date);
-    } else if (servings !== entry.servings || meal !== entry.meal || category.id !== entry.categoryId) {
-      updateEntry(entry, fields);
-    } else if (fields.foodId !== entry.foodId) {
-      assignFoodToEntry(entry, fields.foodId);
-    }
   }
 
   const controls = (
@@ -82,16 +46,17 @@ export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
       <ServingsStepper
         category={category}
         food={food}
-        value={servings}
-        onChange={(value) => setFields({ ...fields, servings: value })}
+        value={fields.servings}
+        onChange={(servings) => draft.updateFields({ servings })}
       />
-      <MealChips value={meal} onChange={(value) => setFields({ ...fields, meal: value })} />
+      <MealChips value={fields.meal} onChange={(meal) => draft.updateFields({ meal })} />
       <View onLayout={(event) => (searchOffsetRef.current = event.nativeEvent.layout.y)}>
         <SearchField
           label={t('entries.sheet.search')}
           clearLabel={t('common.clearSearch')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={draft.setQuery}
+          onSubmitEditing={() => isSearching && draft.canSave && food && selectFood(food)}
           onFocus={() => listRef.current?.scrollToOffset({ offset: searchOffsetRef.current })}
         />
       </View>
@@ -111,7 +76,7 @@ export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
       title={getCategoryName(category)}
       subtitle={progress ? `${dayLabel} · ${getProgressText(progress).fraction}` : dayLabel}
       data={foods}
-      extraData={foodId}
+      extraData={fields.foodId}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={controls}
       renderItem={({ item, index }) => (
@@ -119,7 +84,7 @@ export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
           <FoodChoiceRow
             food={item}
             currentCategoryId={category.id}
-            isSelected={item.id === foodId}
+            isSelected={item.id === fields.foodId}
             onSelect={selectFood}
           />
         </CardSegment>
@@ -143,7 +108,8 @@ export function EntryForm({ initialCategory, date, entry }: EntryFormProps) {
             progress={progress}
             fields={fields}
             entry={entry}
-            onSubmit={() => submitSheet(saveEntry)}
+            canSave={draft.canSave}
+            onSubmit={() => submitSheet(draft.saveEntry)}
           />
         )
       }

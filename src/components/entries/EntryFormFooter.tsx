@@ -14,10 +14,11 @@ interface EntryFormFooterProps {
   fields: EntryFields;
   /** The entry being edited, as it is stored. */
   entry: Entry | undefined;
+  canSave: boolean;
   onSubmit: () => void;
 }
 
-export function EntryFormFooter({ progress, fields, entry, onSubmit }: EntryFormFooterProps) {
+export function EntryFormFooter({ progress, fields, entry, canSave, onSubmit }: EntryFormFooterProps) {
   const { t } = useTranslation();
   const { formatNumber } = useLocale();
   const name = useEntryName()({ categoryId: progress.category.id, foodId: fields.foodId });
@@ -32,11 +33,14 @@ export function EntryFormFooter({ progress, fields, entry, onSubmit }: EntryForm
           {`${name} · ${formatNumber(fields.servings)}`}
         </Text>
         <Text variant="caption" color="textSecondary" scaleRole="control">
-          {t('entries.sheet.preview', { progress: `${count} ${suffix}`.trim() })}
+          {canSave
+            ? t('entries.sheet.preview', { progress: `${count} ${suffix}`.trim() })
+            : t('entries.sheet.unresolvedSearch')}
         </Text>
       </View>
       <Button
         label={t(entry ? 'common.save' : 'entries.sheet.add')}
+        disabled={!canSave}
         onPress={onSubmit}
         style={styles.button}
       />

@@ -173,3 +173,20 @@ it('can be closed while its month is unreadable', async () => {
 
   expect(getPathname()).toBe('/');
 });
+
+it('adds the food whose name was typed but not pressed', async () => {
+  const { user, storage } = await openSheet();
+
+  await searchFor('tomato');
+  await user.press(getButton('Add'));
+
+  expect(readStoredEntries(storage)).toMatchObject([{ foodId: 'tomato' }]);
+});
+
+it('disables Add while the typed name identifies no food', async () => {
+  await openSheet();
+
+  await searchFor('Huauzontle');
+
+  expect(getButton('Add')).toBeDisabled();
+});

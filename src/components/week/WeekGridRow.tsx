@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '../../design-system';
+import { Icon, spacing, Text, useSwatchColors } from '../../design-system';
 import { type CategoryWeek } from '../../domain/categoryWeek';
 import { useLocale } from '../../providers/LocaleProvider';
 import { GridCell } from '../common/GridCell';
@@ -16,27 +16,31 @@ interface WeekGridRowProps {
 
 export function WeekGridRow({ row, totalText, description, labelWidth }: WeekGridRowProps) {
   const { formatNumber, getCategoryName } = useLocale();
+  const { solid } = useSwatchColors(row.category.color);
   const isInline = labelWidth > 0;
 
   return (
     <View accessible aria-label={description} style={isInline ? styles.inlineRow : styles.stackedRow}>
       <View style={isInline ? [styles.inlineLabel, { width: labelWidth }] : styles.stackedLabel}>
-        <Text variant="captionStrong" scaleRole="compact" style={styles.name}>
+        <Text variant="captionStrong" scaleRole="compact" style={styles.text}>
           {getCategoryName(row.category)}
         </Text>
-        <Text variant="caption" color="textSecondary" scaleRole="compact">
-          {totalText}
-        </Text>
+        <View style={styles.total}>
+          <Text variant="caption" color="textSecondary" scaleRole="compact" style={styles.text}>
+            {totalText}
+          </Text>
+          {row.progressStatus === 'met' && <Icon name="circle-check" size={13} tintColor={solid} />}
+        </View>
       </View>
       <View style={[styles.cells, isInline && styles.inlineCells]}>
-        {row.days.map(({ date, servings, fillRatio, isMet, isCounted, isScored }) => (
+        {row.days.map(({ date, servings, fillRatio, isMet, isScored }) => (
           <View key={date} style={styles.cell}>
             <GridCell
               color={row.category.color}
               fillRatio={fillRatio}
               hasCheck={isMet}
               countText={!isScored && servings > 0 ? formatNumber(servings) : undefined}
-              isDisabled={!isCounted}
+              isDisabled={!isScored && servings === 0}
             />
           </View>
         ))}
@@ -56,7 +60,8 @@ const styles = StyleSheet.create({
     gap: spacing[2],
     paddingHorizontal: spacing[0.5],
   },
-  name: { flexShrink: 1 },
+  text: { flexShrink: 1 },
+  total: { flexDirection: 'row', alignItems: 'center', gap: spacing[1] },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, paddingHorizontal: spacing[0.5] },
 });

@@ -216,3 +216,15 @@ describe('empty and error states', () => {
     expect(screen.getByText('Nothing logged this week')).toBeOnTheScreen();
   });
 });
+
+it('says how many weekly targets are left out of the install week', async () => {
+  const { user } = await renderApp({
+    url: '/week',
+    categories: createBuiltInCategories({}, '2027-01-08'),
+    entries: [createEntry({ date: '2027-01-08' })],
+  });
+
+  await user.press(getButton('Previous week'));
+
+  expect(screen.getByText('3 more began midweek')).toBeOnTheScreen();
+});

@@ -71,12 +71,15 @@ export function useWeekText(progress: WeekProgress) {
       return { label: t(`week.unscored.${getUnscoredReason(progress)}`) };
     }
     const { metCount, meetsExpectedCount, totalCount } = score;
+    const partialWeekCount = progress.rows.filter((row) => row.progressStatus !== null).length - totalCount;
+    const partialWeekNote =
+      partialWeekCount > 0 ? t('week.score.partialWeek', { count: partialWeekCount }) : undefined;
     const noteKey = metCount > 0 ? 'week.score.moreMeetExpected' : 'week.score.meetExpected';
     return {
       value: String(metCount),
       valueSuffix: t('week.score.total', { total: totalCount }),
       label: t('week.score.label', { count: totalCount }),
-      note: meetsExpectedCount > 0 ? t(noteKey, { count: meetsExpectedCount }) : undefined,
+      note: meetsExpectedCount > 0 ? t(noteKey, { count: meetsExpectedCount }) : partialWeekNote,
     };
   }
 

@@ -14,8 +14,8 @@ interface VarietyStripProps {
   highlightedCategoryId?: string;
 }
 
-/** Empty marks complete the strip up to this count. */
-const MIN_MARK_COUNT = 20;
+/** The width is divided into at least this many slots, so that a few marks stay narrow. */
+const MIN_SLOT_COUNT = 20;
 
 /** One mark per food, in the color of its category. It is decorative. */
 export function VarietyStrip({ groups, highlightedCategoryId }: VarietyStripProps) {
@@ -25,9 +25,11 @@ export function VarietyStrip({ groups, highlightedCategoryId }: VarietyStripProp
     const isFaded = highlightedCategoryId !== undefined && category.id !== highlightedCategoryId;
     return foods.map(() => (isFaded ? track : solid));
   });
+  // Beside real marks, empty ones would suggest a goal.
+  const emptyColor = foodColors.length === 0 ? theme.colors.surfaceVariant : 'transparent';
   const markColors = Array.from(
-    { length: Math.max(foodColors.length, MIN_MARK_COUNT) },
-    (_, index) => foodColors[index] ?? theme.colors.surfaceVariant,
+    { length: Math.max(foodColors.length, MIN_SLOT_COUNT) },
+    (_, index) => foodColors[index] ?? emptyColor,
   );
 
   return (
