@@ -12,10 +12,10 @@ import { useWeekText } from './useWeekText';
 import { WeekdayLabels } from './WeekdayLabels';
 import { WeekGridRow } from './WeekGridRow';
 
-const INLINE_LABEL_WIDTH = 116;
+const INLINE_LABEL_WIDTH = 128;
 
 /** Below this window width, in points at the default font size, labels move above their cells. */
-const MIN_INLINE_WINDOW_WIDTH = 360;
+const MIN_INLINE_WINDOW_WIDTH = 375;
 
 /** The weekday labels repeat at this row interval, so that a long grid shows them while scrolled. */
 const ROWS_PER_HEADER = 10;
