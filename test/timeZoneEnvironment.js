@@ -1,4 +1,6 @@
-const { TestEnvironment } = require('jest-environment-node');
+const { testEnvironment } = require('jest-expo/jest-preset');
+
+const { TestEnvironment } = require(testEnvironment);
 
 /** Exposes `setProcessTimeZone`, because a test sees only a copy of `process.env`. */
 module.exports = class TimeZoneEnvironment extends TestEnvironment {
