@@ -71,8 +71,12 @@ export function listCountedEntries(diary: Diary, range: DateRange): Entry[] {
     .filter((entry) => categoryIds.has(entry.categoryId));
 }
 
+/** Returns the loaded entries, oldest date first, whatever the order in which their months loaded. */
 export function listAllEntries(entriesByMonth: EntriesByMonth): Entry[] {
-  return Object.values(entriesByMonth).flatMap((entriesByDate) => Object.values(entriesByDate).flat());
+  return Object.values(entriesByMonth)
+    .flatMap((entriesByDate) => Object.keys(entriesByDate))
+    .sort()
+    .flatMap((date) => getEntriesOnDate(entriesByMonth, date));
 }
 
 export function findIndexedEntry(

@@ -66,7 +66,7 @@ export function applyFoodChanges(userFoods: UserFoods, food: Food, changes: Food
 
 /**
  * Removes the foods of a deleted category. A built-in returns to its catalog category. A custom
- * food that `remainingEntries` still names is archived in that entry's category, to keep its name.
+ * food that `remainingEntries` still names is archived in the last such entry's category, to keep its name.
  */
 export function removeFoodsOfCategory(
   { customFoods, builtInOverrides }: UserFoods,

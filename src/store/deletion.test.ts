@@ -62,6 +62,19 @@ describe('deleting a custom category', () => {
     expect(getState().foodsById.get(hemp.id)).toMatchObject({ categoryId: 'vegetables', archived: true });
   });
 
+  it('archives such a food in the category of its latest entry', async () => {
+    const { actions, getState } = await launchWithSeeds({
+      entries: [
+        createEntry({ foodId: hemp.id, date: OLD_DATE }),
+        createEntry({ foodId: hemp.id, categoryId: 'fruits' }),
+      ],
+    });
+
+    await actions.deleteCategory('seeds');
+
+    expect(getState().foodsById.get(hemp.id).categoryId).toBe('fruits');
+  });
+
   it('returns a built-in food to its catalog category', async () => {
     const { actions, getState } = await launchWithSeeds({
       builtInOverrides: { almonds: { categoryId: 'seeds' } },
