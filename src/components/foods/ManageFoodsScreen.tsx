@@ -13,14 +13,16 @@ import {
   usePageContentStyle,
 } from '../../design-system';
 import { normalizeName } from '../../domain/names';
+import type { Food } from '../../domain/types';
 import { useDiaryState } from '../../providers/DiaryProvider';
 import { useLocale } from '../../providers/LocaleProvider';
 import { useFoodSearch } from '../../providers/useFoodSearch';
 import { BackHeader } from '../common/BackHeader';
+import { useSectionListRef } from '../common/useSectionListRef';
 import { EmptyFoodList } from './EmptyFoodList';
 import { FoodFilterChips } from './FoodFilterChips';
 import { FoodListRow } from './FoodListRow';
-import { filterFoods, groupFoods, type FoodFilter } from './foodSections';
+import { filterFoods, groupFoods, type FoodFilter, type FoodSection } from './foodSections';
 
 const INITIAL_ROW_COUNT = 14;
 
@@ -38,6 +40,7 @@ export function ManageFoodsScreen() {
     [matches, sortedFoods, filter],
   );
   const categoryId = filter.type === 'category' ? filter.categoryId : '';
+  const listRef = useSectionListRef<Food, FoodSection>(`${filter.type}/${categoryId}/${query}`);
 
   function openNewFood(name: string): void {
     router.navigate({ pathname: '/foods/new', params: { categoryId, name } });
@@ -66,8 +69,7 @@ export function ManageFoodsScreen() {
         <FoodFilterChips filter={filter} onChange={setFilter} />
       </View>
       <SectionList
-        // A new filter or query starts at the top of its list.
-        key={`${filter.type}/${categoryId}/${query}`}
+        ref={listRef}
         sections={sections}
         keyExtractor={(food) => food.id}
         renderItem={({ item, index, section }) => (

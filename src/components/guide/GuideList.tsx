@@ -1,10 +1,11 @@
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { CardSegment, sizes, spacing } from '../../design-system';
 import type { GuideRecord } from '../../providers/guideRecords';
 import { SNACKBAR_CLEARANCE } from '../common/UndoSnackbar';
+import { useSectionListRef } from '../common/useSectionListRef';
 import { FoodRow } from './rows/FoodRow';
 import { ReferenceRow } from './rows/ReferenceRow';
 import { useCurrentDateLogging, useCurrentMonthStatus } from './useCurrentDateLogging';
@@ -33,7 +34,7 @@ const RENDER_WINDOW_SIZE = 7;
 
 /** The rows are memoized and take primitives, so logging a food re-renders at most that food's row. */
 export function GuideList({ sections, header, footer, scrollResetKey, onSelectCategory }: GuideListProps) {
-  const listRef = useRef<SectionList<GuideRecord, GuideSection>>(null);
+  const listRef = useSectionListRef<GuideRecord, GuideSection>(scrollResetKey);
   const weekFoodIds = useWeekFoodIds();
   const { logFood } = useCurrentDateLogging();
   const canLog = useCurrentMonthStatus().loadStatus === 'ready';
@@ -44,9 +45,6 @@ export function GuideList({ sections, header, footer, scrollResetKey, onSelectCa
   });
 
   useScrollToTop(scrollToTopRef);
-  useEffect(() => {
-    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
 
   return (
     <SectionList<GuideRecord, GuideSection>
