@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime } from './renderApp';
+import { advanceTime, renderApp } from './renderApp';
 
 export function getButton(name) {
   return screen.getByRole('button', { name });
@@ -29,4 +29,10 @@ export async function swipeEntry(entry, translationX = -200) {
   const events = [{ translationX: 0 }, { translationX: translationX / 2 }, { translationX }];
   await act(() => fireGestureHandler(getByGestureTestId(`swipe-${entry.id}`), events));
   await advanceTime();
+}
+
+export async function renderGuideSearch(query, options = {}) {
+  const app = await renderApp({ url: '/guide', ...options });
+  await app.user.paste(screen.getByRole('searchbox'), query);
+  return app;
 }

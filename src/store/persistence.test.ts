@@ -1,19 +1,10 @@
 import { createFakeServices } from '../../test/fakes/fakeServices';
-import { createEntry } from '../../test/fakes/records';
+import { createEntry, SEEDS_FIELDS } from '../../test/fakes/records';
 import { readStoredEntries } from '../../test/fakes/storedDiary';
 import { launchStore } from '../../test/launchStore';
 import { createDiaryStore } from './createDiaryStore';
 
 const VEGETABLES = { categoryId: 'vegetables' };
-const SEEDS = {
-  customName: 'Seeds',
-  color: '#8A52C2',
-  icon: 'sprout',
-  period: 'daily',
-  target: 1,
-  defaultPortion: null,
-  active: true,
-};
 
 const listWrittenKeys = (storage) =>
   storage.calls.filter(({ method }) => method === 'setItem').map(({ key }) => key);
@@ -52,7 +43,7 @@ it('writes categories, foods, months and settings in that order', async () => {
   actions.updateSettings({ theme: 'dark' });
   actions.addEntry(VEGETABLES);
   actions.createFood({ ...VEGETABLES, name: 'Calçot', servingNote: null });
-  actions.createCategory(SEEDS);
+  actions.createCategory(SEEDS_FIELDS);
   await actions.flushWrites();
 
   expect(listWrittenKeys(storage)).toEqual([
@@ -67,7 +58,7 @@ it('does not write an entry while its category fails to write', async () => {
   const { actions, storage } = await launchStore();
   storage.failCalls({ key: 'gajo/categories' });
 
-  actions.addEntry({ categoryId: actions.createCategory(SEEDS) });
+  actions.addEntry({ categoryId: actions.createCategory(SEEDS_FIELDS) });
   await actions.flushWrites();
 
   expect(readStoredEntries(storage)).toEqual([]);

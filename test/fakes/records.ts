@@ -46,22 +46,23 @@ export function createUniformCategories(fields: Partial<CategoryFields>): Catego
   return createBuiltInCategories(Object.fromEntries(BUILT_IN_CATEGORY_IDS.map((id) => [id, fields])));
 }
 
+export const SEEDS_FIELDS: CategoryFields = {
+  customName: 'Seeds',
+  color: '#8A52C2',
+  icon: 'sprout',
+  period: 'daily',
+  target: 1,
+  defaultPortion: null,
+  active: true,
+};
+
 /** Appends a custom category; by default "Seeds", id `seeds`, with a daily target of 1. */
 export function appendCustomCategory(
   categories: readonly Category[],
   { id = 'seeds', ...fields }: Partial<CategoryFields & { id: string }> = {},
   startDate = INSTALL_DATE,
 ): readonly Category[] {
-  const defaultFields: CategoryFields = {
-    customName: 'Seeds',
-    color: '#8A52C2',
-    icon: 'sprout',
-    period: 'daily',
-    target: 1,
-    defaultPortion: null,
-    active: true,
-  };
-  return appendCategory(categories, id, { ...defaultFields, ...fields }, getCreationTime(startDate));
+  return appendCategory(categories, id, { ...SEEDS_FIELDS, ...fields }, getCreationTime(startDate));
 }
 
 export function createEntry(fields: Partial<Entry> = {}): Entry {

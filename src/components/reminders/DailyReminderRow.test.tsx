@@ -1,31 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../test/editorActions';
 import { createFakeReminderScheduler } from '../../../test/fakes/fakeReminderScheduler';
 import { createFakeStorage } from '../../../test/fakes/fakeStorage';
 import { readStoredData } from '../../../test/fakes/storedDiary';
-import { advanceTime, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { getTab } from '../../../test/screenActions';
 
 async function openNoticeSlide(schedulerSettings) {
   const scheduler = createFakeReminderScheduler(schedulerSettings);
-  const { user, storage } = await renderApp({
+  const { storage } = await renderApp({
     services: { storage: createFakeStorage(), reminderScheduler: scheduler },
   });
-  async function pressByRole(role, name) {
-    await user.press(screen.getByRole(role, { name }));
-    await advanceTime();
-  }
-  await pressByRole('button', 'Next');
-  await pressByRole('button', 'Next');
+  await pressControl('Next');
+  await pressControl('Next');
   async function finishOnboarding() {
-    await pressByRole('checkbox', 'I understand');
-    await pressByRole('button', 'Continue');
+    await pressControl('I understand', 'checkbox');
+    await pressControl('Continue');
   }
   return {
     scheduler,
     storage,
     finishOnboarding,
-    toggleReminder: () => pressByRole('switch', 'Daily reminder'),
+    toggleReminder: () => pressControl('Daily reminder', 'switch'),
   };
 }
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { setDeviceLocale } from '../../../test/deviceLocale';
+import { pressControl } from '../../../test/editorActions';
 import { createFakeReminderScheduler } from '../../../test/fakes/fakeReminderScheduler';
 import { createReminder } from '../../../test/fakes/reminderRecords';
 import { readStoredData } from '../../../test/fakes/storedDiary';
@@ -18,13 +19,9 @@ async function renderReminders({
 } = {}) {
   const scheduler = createFakeReminderScheduler({ permissionStatus: 'granted', ...schedulerSettings });
   const app = await renderApp({ url, reminders, services: { reminderScheduler: scheduler } });
-  async function pressByRole(role, name) {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTime();
-  }
   // Launch has rebuilt once.
   const countLaterRebuilds = () => scheduler.calls.filter((method) => method === 'cancelAll').length - 1;
-  return { ...app, scheduler, pressByRole, countLaterRebuilds };
+  return { ...app, scheduler, countLaterRebuilds };
 }
 
 describe('the list', () => {
@@ -45,18 +42,18 @@ describe('the list', () => {
   });
 
   it('cancels a reminder that is switched off', async () => {
-    const { pressByRole, scheduler } = await renderReminders();
+    const { scheduler } = await renderReminders();
 
-    await pressByRole('switch', /^After lunch/);
+    await pressControl(/^After lunch/, 'switch');
 
     expect(scheduler.scheduledNotifications).toMatchObject([{ time: '20:00' }]);
   });
 
   it('saves a reminder as disabled and shows an error when scheduling throws', async () => {
     const reminders = [{ ...lunchReminder, enabled: false }];
-    const { pressByRole, storage } = await renderReminders({ reminders, failingMethods: ['schedule'] });
+    const { storage } = await renderReminders({ reminders, failingMethods: ['schedule'] });
 
-    await pressByRole('switch', /^After lunch/);
+    await pressControl(/^After lunch/, 'switch');
 
     expect(screen.getByText(/could not be scheduled/)).toBeOnTheScreen();
     expect(readStoredData(storage, 'gajo/reminders')).toMatchObject([
@@ -65,13 +62,13 @@ describe('the list', () => {
   });
 
   it('completes a failed cancellation with Retry', async () => {
-    const { pressByRole, scheduler } = await renderReminders({
+    const { scheduler } = await renderReminders({
       reminders: [lunchReminder],
       failingMethods: ['cancel'],
     });
-    await pressByRole('switch', /^After lunch/);
+    await pressControl(/^After lunch/, 'switch');
 
-    await pressByRole('button', 'Retry');
+    await pressControl('Retry');
 
     expect(scheduler.scheduledNotifications).toEqual([]);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -80,9 +77,9 @@ describe('the list', () => {
 
 describe('exact timing', () => {
   it('rebuilds after the grant', async () => {
-    const { pressByRole, countLaterRebuilds } = await renderReminders({ exactAlarmStatus: 'denied' });
+    const { countLaterRebuilds } = await renderReminders({ exactAlarmStatus: 'denied' });
 
-    await pressByRole('button', 'Exact timing');
+    await pressControl('Exact timing');
 
     expect(countLaterRebuilds()).toBe(1);
     expect(screen.getByText('On. Reminders arrive on the minute.')).toBeOnTheScreen();
@@ -158,8 +155,8 @@ describe('a tap on a notification', () => {
   });
 
   it('opens Today from a page above another tab', async () => {
-    const { scheduler, pressByRole } = await renderReminders({ url: '/settings' });
-    await pressByRole('button', 'Reminders');
+    const { scheduler } = await renderReminders({ url: '/settings' });
+    await pressControl('Reminders');
 
     await act(() => scheduler.tapNotification());
     await advanceTime();
@@ -168,8 +165,8 @@ describe('a tap on a notification', () => {
   });
 
   it('returns from a past day to the current date', async () => {
-    const { scheduler, pressByRole } = await renderReminders({ url: '/' });
-    await pressByRole('button', 'Previous day');
+    const { scheduler } = await renderReminders({ url: '/' });
+    await pressControl('Previous day');
 
     await act(() => scheduler.tapNotification());
 
