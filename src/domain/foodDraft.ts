@@ -1,4 +1,5 @@
 import { getCustomText, isPortionTooLong } from './customText';
+import { listCategoryFoods } from './foods';
 import { validateFoodName, type FoodNameError } from './foodValidation';
 import type { Food, FoodsById } from './types';
 
@@ -47,9 +48,7 @@ function validateName(draft: FoodDraft, context: FoodDraftContext): FoodNameErro
     food?.categoryId === fields.categoryId && food.nameKey === fields.nameKey && food.name === fields.name;
   const otherFoods = isUnchanged
     ? []
-    : [...foodsById.values()].filter(
-        ({ id, categoryId }) => categoryId === draft.categoryId && id !== food?.id,
-      );
+    : listCategoryFoods(foodsById, draft.categoryId).filter(({ id }) => id !== food?.id);
   const translations = food && fields.nameKey ? listNames({ ...food, ...fields }) : [];
   const errors = [draft.name, ...translations].map((name) => validateFoodName(name, otherFoods, listNames));
   return errors.find(Boolean) ?? null;

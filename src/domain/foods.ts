@@ -23,9 +23,14 @@ export function mergeFoods(
   return new Map([...builtInFoods, ...customFoods].map((food) => [food.id, food]));
 }
 
+/** Returns every food of `categoryId`, archived ones included. */
+export function listCategoryFoods(foodsById: FoodsById, categoryId: string): Food[] {
+  return [...foodsById.values()].filter((food) => food.categoryId === categoryId);
+}
+
 /** Returns the foods of `categoryId` that can be logged. */
 export function listAvailableFoods(foodsById: FoodsById, categoryId: string): Food[] {
-  return [...foodsById.values()].filter((food) => food.categoryId === categoryId && !food.archived);
+  return listCategoryFoods(foodsById, categoryId).filter((food) => !food.archived);
 }
 
 /** A few matches tell the user where a food counts without burying the option to create one. */

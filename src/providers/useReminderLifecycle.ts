@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useDiaryActions, useDiaryState, useDiaryStore } from './DiaryProvider';
 import { useLocale } from './LocaleProvider';
 import { useServices } from './ServicesProvider';
 import { useOnResume } from './useOnResume';
+import { useOpenCurrentDate } from './useOpenCurrentDate';
 
 /**
  * Keeps the schedules current, and opens Today when a notification is tapped. Call it once, at the
@@ -14,6 +14,7 @@ export function useReminderLifecycle(isNavigatorMounted: boolean): void {
   const store = useDiaryStore();
   const { reminderScheduler } = useServices();
   const { syncReminders } = useDiaryActions();
+  const openCurrentDate = useOpenCurrentDate();
   const { language } = useLocale();
   const timeZone = useDiaryState((state) => state.timeZone);
 
@@ -31,11 +32,9 @@ export function useReminderLifecycle(isNavigatorMounted: boolean): void {
       return;
     }
     return reminderScheduler.addResponseListener(() => {
-      const { settings, selectCurrentDate } = store.getState();
-      if (settings.onboardingDone) {
-        selectCurrentDate();
-        router.dismissTo('/');
+      if (store.getState().settings.onboardingDone) {
+        openCurrentDate();
       }
     });
-  }, [isNavigatorMounted, reminderScheduler, store]);
+  }, [isNavigatorMounted, reminderScheduler, store, openCurrentDate]);
 }

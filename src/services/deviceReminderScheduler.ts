@@ -68,13 +68,13 @@ async function getPermissionStatus(): Promise<PermissionStatus> {
   return toPermissionStatus(await getPermissionsAsync());
 }
 
-async function cancel(notificationIds: readonly string[]): Promise<void> {
+async function cancelNotifications(notificationIds: readonly string[]): Promise<void> {
   await Promise.all(notificationIds.map((id) => cancelScheduledNotificationAsync(id)));
 }
 
 export const deviceReminderScheduler: ReminderScheduler = {
   getPermissionStatus,
-  cancel,
+  cancel: cancelNotifications,
   cancelAll: () => cancelAllScheduledNotificationsAsync(),
   dismissDeliveredNotifications: () => dismissAllNotificationsAsync(),
 
@@ -107,7 +107,7 @@ export const deviceReminderScheduler: ReminderScheduler = {
         });
       }
     } catch (error) {
-      await cancel(notificationIds);
+      await cancelNotifications(notificationIds);
       throw error;
     }
     return notificationIds;

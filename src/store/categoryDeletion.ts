@@ -1,6 +1,6 @@
 import { findCategory } from '../domain/categories';
 import { listAllEntries, spliceEntries } from '../domain/entries';
-import { removeFoodsOfCategory } from '../domain/foods';
+import { listCategoryFoods, removeFoodsOfCategory } from '../domain/foods';
 import { loadAllMonths } from './monthLoading';
 import type { DiaryChanges } from './persistence';
 import type { DiaryState, SliceContext } from './types';
@@ -32,17 +32,13 @@ export async function countCategoryContents(
   };
 }
 
-function hasFoodsInCategory({ foodsById }: DiaryState, categoryId: string): boolean {
-  return [...foodsById.values()].some((food) => food.categoryId === categoryId);
-}
-
 /** Returns the next changes that the deletion needs: the entries, then the foods, then the category. */
 function getNextChanges(state: DiaryState, categoryId: string): DiaryChanges {
   const { deletedEntries, remainingFoods } = planDeletion(state, categoryId);
   if (deletedEntries.length > 0) {
     return { entriesByMonth: spliceEntries(state.entriesByMonth, deletedEntries, []) };
   }
-  if (hasFoodsInCategory(state, categoryId)) {
+  if (listCategoryFoods(state.foodsById, categoryId).length > 0) {
     return { userFoods: remainingFoods };
   }
   return { categories: state.categories.filter((category) => category.id !== categoryId) };

@@ -38,8 +38,7 @@ export function TargetPreview({ category, fields }: { category: Category; fields
     return <TargetNote text={t('categories.target.paused')} />;
   }
 
-  const { count, suffix, spoken } = getProgressText(progress);
-  const periodText = progress.period === 'daily' ? t('categories.target.today') : '';
+  const { count, currentDateSuffix, spoken } = getProgressText(progress);
 
   return (
     <View style={styles.preview}>
@@ -56,7 +55,7 @@ export function TargetPreview({ category, fields }: { category: Category; fields
           <Text variant="bodyStrong" tabular>
             {count}{' '}
             <Text variant="caption" color="textSecondary">
-              {`${suffix} ${periodText}`.trim()}
+              {currentDateSuffix}
             </Text>
           </Text>
         </View>

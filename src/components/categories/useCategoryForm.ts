@@ -86,11 +86,11 @@ export function useCategoryForm(category?: Category) {
 
     /** Restoring replaces the creation of a category; an existing category's editor stays open. */
     restoreDuplicate(duplicateId: string): void {
-      const restoreDuplicate = () => updateCategory(duplicateId, RESTORE_CATEGORY_CHANGES);
+      const commitRestore = () => updateCategory(duplicateId, RESTORE_CATEGORY_CHANGES);
       if (category) {
-        restoreDuplicate();
+        commitRestore();
       } else {
-        editor.closeEditor({ commit: restoreDuplicate });
+        editor.closeEditor({ commit: commitRestore });
       }
     },
   };

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Text } from '../../design-system';
 import { findShortestRangeWithEntries, type ChartWeekCount } from '../../domain/chartData';
-import { useDiary, useDiaryActions, useDiaryState } from '../../providers/DiaryProvider';
+import { useDiary, useDiaryState } from '../../providers/DiaryProvider';
+import { useOpenCurrentDate } from '../../providers/useOpenCurrentDate';
 import { hasStoredEntries } from '../../store/storageSlice';
 import { ScoreChart } from './ScoreChart';
 import { ServingsChart } from './ServingsChart';
@@ -18,18 +18,12 @@ interface ChartListProps {
 /** The three charts, or the empty state of the diary or of the range. */
 export function ChartList({ weekCount, onSelectRange }: ChartListProps) {
   const { t } = useTranslation();
-  const { selectCurrentDate } = useDiaryActions();
+  const openCurrentDate = useOpenCurrentDate();
   const diary = useDiary();
   const hasEntries = useDiaryState(hasStoredEntries);
   const shortestWeekCount = useMemo(() => findShortestRangeWithEntries(diary), [diary]);
 
-  const openTodayAction = {
-    label: t('common.goToToday'),
-    onPress() {
-      selectCurrentDate();
-      router.navigate('/');
-    },
-  };
+  const openTodayAction = { label: t('common.goToToday'), onPress: openCurrentDate };
 
   if (!hasEntries) {
     return <EmptyState title={t('charts.empty')} action={openTodayAction} />;

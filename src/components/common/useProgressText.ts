@@ -14,6 +14,8 @@ export interface ProgressText {
   count: string;
   /** "/ 10 this week"; empty for a daily category without a goal. */
   suffix: string;
+  /** `suffix` for the current date: a daily one ends in "today". */
+  currentDateSuffix: string;
   /** "6.5 / 10" with non-breaking spaces, or the count alone without a goal. */
   fraction: string;
   /** "Proteins, 6.5 of 10 this week" */
@@ -39,6 +41,7 @@ export function useProgressText(): (progress: ProgressFields) => ProgressText {
       name,
       count,
       suffix: `${targetText} ${periodText}`.trim(),
+      currentDateSuffix: `${targetText} ${periodText || t('common.progress.currentDate')}`.trim(),
       fraction: `${count} ${targetText}`.trim().replaceAll(' ', '\u00a0'),
       spoken: `${name}, ${spokenCount} ${periodText}`.trim(),
     };

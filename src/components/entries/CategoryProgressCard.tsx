@@ -18,10 +18,9 @@ export function CategoryProgressCard({
 }) {
   const { t } = useTranslation();
   const { formatNumber, getDefaultPortion } = useLocale();
-  const { count, suffix, spoken } = useProgressText()(progress);
-  const { category, period, target, remainingServings, expectedServings, isMet } = progress;
+  const { count, suffix, currentDateSuffix, spoken } = useProgressText()(progress);
+  const { category, target, remainingServings, expectedServings, isMet } = progress;
   const portion = getDefaultPortion(category);
-  const periodText = period === 'daily' && isCurrentDate ? t('entries.suffixToday') : '';
   const unmetText =
     target > 0 ? t('entries.remaining', { amount: formatNumber(remainingServings) }) : t('entries.noTarget');
   const statusText = isMet ? t('entries.targetMet') : unmetText;
@@ -33,7 +32,10 @@ export function CategoryProgressCard({
         <View style={styles.figures}>
           <Text variant="display" scaleRole="control" tabular>
             {count}
-            <Text variant="body" color="textSecondary">{` ${`${suffix} ${periodText}`.trim()}`}</Text>
+            <Text
+              variant="body"
+              color="textSecondary"
+            >{` ${isCurrentDate ? currentDateSuffix : suffix}`}</Text>
           </Text>
           <Text
             variant={isMet ? 'captionBold' : 'caption'}

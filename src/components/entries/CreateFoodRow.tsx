@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError, IconBadge, ListGroup, ListRow } from '../../design-system';
+import { listCategoryFoods } from '../../domain/foods';
 import { MAX_FOOD_NAME_LENGTH, validateFoodName } from '../../domain/foodValidation';
 import { normalizeName } from '../../domain/names';
 import type { Category, Food } from '../../domain/types';
@@ -22,10 +23,7 @@ export function CreateFoodRow({ category, name, onSelect }: CreateFoodRowProps) 
   const { getCategoryName, getFoodName } = useLocale();
   const { createFood, updateFood } = useDiaryActions();
   const foodsById = useDiaryState((state) => state.foodsById);
-  const categoryFoods = useMemo(
-    () => [...foodsById.values()].filter((food) => food.categoryId === category.id),
-    [foodsById, category.id],
-  );
+  const categoryFoods = useMemo(() => listCategoryFoods(foodsById, category.id), [foodsById, category.id]);
   const nameError = validateFoodName(name, categoryFoods, listFoodNames);
 
   if (nameError === null) {

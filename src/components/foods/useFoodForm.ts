@@ -62,11 +62,11 @@ export function useFoodForm(initialDraft: FoodDraft, food?: Food) {
 
     /** Restoring replaces the creation of a food; an existing food's editor stays open. */
     restoreDuplicate(duplicateId: string): void {
-      const restoreDuplicate = () => updateFood(duplicateId, { archived: false });
+      const commitRestore = () => updateFood(duplicateId, { archived: false });
       if (food) {
-        restoreDuplicate();
+        commitRestore();
       } else {
-        editor.closeEditor({ commit: restoreDuplicate });
+        editor.closeEditor({ commit: commitRestore });
       }
     },
   };
